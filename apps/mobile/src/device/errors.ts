@@ -1,0 +1,15 @@
+export type DeviceFault = 'not-utf8' | 'camera-unavailable' | 'unsupported';
+
+/** A failure that the app tells apart from others, whichever library reported it. */
+export class DeviceError extends Error {
+  readonly fault: DeviceFault;
+
+  constructor(fault: DeviceFault, cause?: unknown) {
+    super(fault, { cause });
+    this.name = 'DeviceError';
+    this.fault = fault;
+  }
+}
+
+export const isFault = (error: unknown, fault: DeviceFault): boolean =>
+  error instanceof DeviceError && error.fault === fault;

@@ -1,0 +1,20 @@
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/{packages,apps}/*/test/**/*.test.ts'],
+    },
+    {
+      displayName: 'native',
+      preset: '@react-native/jest-preset',
+      testMatch: ['<rootDir>/apps/mobile/test/**/*.test.tsx'],
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      // These packages ship modules that Jest has to transform.
+      transformIgnorePatterns: [
+        'node_modules/(?!@?react-native|@react-navigation|standard-navigation)',
+      ],
+    },
+  ],
+};
