@@ -1,0 +1,16 @@
+import { Refusal } from '@betimes/shared/refusal';
+
+/** Each reader takes the arguments that follow its name, and prints what the app would read. */
+const READERS: Record<string, (args: string[]) => Promise<void>> = {};
+
+const [name = '', ...args] = process.argv.slice(2);
+
+try {
+  const read = READERS[name];
+  if (!read) throw new Refusal(`Usage: npm run -s read -- ${Object.keys(READERS).join('|')} …`);
+  await read(args);
+} catch (error) {
+  if (!(error instanceof Refusal)) throw error;
+  console.error([error.message, error.detail].filter(Boolean).join('\n'));
+  process.exitCode = 1;
+}
