@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { createRoot } from 'react-dom/client';
+import './dialog.css';
+
+interface SystemDialog<Choice> {
+  title: string;
+  content: ReactNode;
+  choices: readonly Choice[];
+}
+
+/** Shows a dialog of the system's over the phone. Resolves the choice, or null on Escape. */
+export function showDialog<Choice extends string>({
+  title,
+  content,
+  choices,
+}: SystemDialog<Choice>): Promise<Choice | null> {
+  const dialog = document.createElement('dialog');
+  dialog.className = 'system-dialog';
+  dialog.ariaLabel = title;
+  const root = createRoot(document.body.appendChild(dialog));
+  root.render(
+    <>
+      {/* Focus starts here, so that a key meant for the app answers nothing. */}
+      <h2 tabIndex={-1}>{title}</h2>
+      {content}
+      <form method="dialog" ref={(form) => void (form && dialog.showModal())}>
+        {choices.map((choice) => (
+          <button key={choice} value={choice}>
+            {choice}
+          </button>
+        ))}
+      </form>
+    </>,
+  );
+  return new Promise((resolve) => {
+    dialog.addEventListener('close', () => {
+      root.unmount();
+      dialog.remove();
+      resolve(choices.find((choice) => choice === dialog.returnValue) ?? null);
+    });
+  });
+}
