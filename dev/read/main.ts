@@ -1,7 +1,12 @@
 import { Refusal } from '@betimes/shared/refusal';
+import { scoreTexts } from './score';
+import { readTextLines } from './text';
 
 /** Each reader takes the arguments that follow its name, and prints what the app would read. */
-const READERS: Record<string, (args: string[]) => Promise<void>> = {};
+const READERS: Record<string, (args: string[]) => Promise<void>> = {
+  text: readTextLines,
+  score: scoreTexts,
+};
 
 const [name = '', ...args] = process.argv.slice(2);
 

@@ -1,0 +1,102 @@
+import { addLength, isIsoDate, type Length } from '../calendar';
+import type { ItemType } from '../item/kinds';
+import { best } from './best';
+import { dateCandidate, lengthCandidate, type Candidate } from './candidates';
+import { choosePeriod } from './charge';
+import type { Facts } from './facts';
+import { statedStart } from './start';
+import { hasLiveTrial } from './topic';
+
+export interface Deadline {
+  type: ItemType;
+  stated: Candidate;
+  /** For a trial or a renewal, whichever of these the text gives. */
+  cancelBy?: Candidate | undefined;
+  charge?: Candidate | undefined;
+}
+
+/** A candidate must score more than this, since a wrong date is worse than none. */
+const DOUBTFUL = 3;
+const MOST_MISSED_CHARGES = 60;
+
+/** A receipt for something that recurs implies the next charge, though it prints no date for it. */
+function impliedRenewal(facts: Facts): Candidate | undefined {
+  const { passage, today, written, prices, periods } = facts;
+  const period = choosePeriod(facts, prices[0] ?? { first: 0, last: 0 }, false);
+  const start = statedStart(facts);
+  const isPaid =
+    passage.count('paid') > 0 || (start && passage.count('bought', 'starts', 'total') > 0);
+  const recurs =
+    passage.count('subscription', 'renew', 'plan') > 0 || (passage.isTerse && periods.length > 0);
+  if (!period || !isPaid || !recurs) return undefined;
+  const after = (times: number, { count, unit }: Length) =>
+    addLength(start ?? written, { count: count * times, unit });
+  for (let times = 1; times <= MOST_MISSED_CHARGES; times++) {
+    const date = after(times, period.length);
+    if (date >= today)
+      return {
+        first: period.first,
+        last: period.last,
+        date,
+        topic: 'charge',
+        score: DOUBTFUL,
+        source: 'period',
+        start,
+      };
+  }
+  return undefined;
+}
+
+function credibleCandidates(facts: Facts): Candidate[] {
+  const all = [
+    ...facts.dates.map((date) => dateCandidate(facts, date)),
+    ...facts.lengths.map((length) => lengthCandidate(facts, length)),
+  ].filter((candidate) => candidate !== null);
+  const credible = all
+    .map((one) => {
+      const isBorneOut = all.some(
+        (other) => other.date === one.date && other.source !== one.source,
+      );
+      return isBorneOut ? { ...one, score: one.score + 1 } : one;
+    })
+    .filter(({ score }) => score > DOUBTFUL);
+  // A date that the text states, even one that has passed, outranks a date counted from a length.
+  const stated = credible.filter(({ source, date }) => source !== 'length' && date !== facts.today);
+  return credible.filter(
+    (one) =>
+      one.date >= facts.today &&
+      (one.source !== 'length' ||
+        !stated.some(
+          ({ topic, score, date }) =>
+            topic === one.topic && score > one.score - 1 && date > (one.start ?? ''),
+        )),
+  );
+}
+
+export function chooseDeadline(facts: Facts): Deadline | null {
+  const { passage } = facts;
+  const isCancelled = passage
+    .all('cancelled')
+    .some((span) => !/\b(?:if|unless|until|once|when)\b[^.]*$/i.test(passage.leadUp(span)));
+  const candidates = credibleCandidates(facts).filter(
+    ({ topic, date }) => isIsoDate(date) && !(isCancelled && topic === 'charge'),
+  );
+  const strongest = (among: Candidate[]) => best(among, ({ score }) => score);
+  const winner = strongest(candidates);
+  if (!winner) {
+    const implied = isCancelled || hasLiveTrial(facts) ? undefined : impliedRenewal(facts);
+    return implied && isIsoDate(implied.date)
+      ? { type: 'renewal', stated: implied, charge: implied }
+      : null;
+  }
+  if (winner.topic !== 'charge') return { type: winner.topic, stated: winner };
+
+  const charges = candidates.filter(({ topic }) => topic === 'charge');
+  const cancelBy = strongest(charges.filter(({ source }) => source === 'cancel-by'));
+  const charge = strongest(
+    charges.filter(({ source, date }) => source !== 'cancel-by' && date >= (cancelBy?.date ?? '')),
+  );
+  return winner.source === 'length' || hasLiveTrial(facts)
+    ? { type: 'trial', stated: cancelBy ?? winner, cancelBy, charge }
+    : { type: 'renewal', stated: charge ?? winner, cancelBy, charge };
+}

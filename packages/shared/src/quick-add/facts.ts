@@ -1,0 +1,26 @@
+import type { IsoDate } from '../calendar';
+import { findDates } from './dates';
+import { findLengths } from './lengths';
+import { Passage } from './passage';
+import { findPeriods } from './periods';
+import { findPrices } from './prices';
+import { tidy } from './tidy';
+
+/** What the phone knows when it reads a text. */
+export interface TextContext {
+  today: IsoDate;
+  locale: string;
+  currency: string;
+}
+
+export type Facts = ReturnType<typeof findFacts>;
+
+/** Everything that the text mentions, before any of it is chosen. */
+export function findFacts(text: string, { today, locale, currency }: TextContext) {
+  const passage = new Passage(tidy(text));
+  const lengths = findLengths(passage);
+  const { dates, written } = findDates(passage, lengths, today, locale);
+  const prices = findPrices(passage, [...dates, ...lengths], currency);
+  const periods = findPeriods(passage, lengths, prices);
+  return { passage, today, written, lengths, dates, prices, periods };
+}

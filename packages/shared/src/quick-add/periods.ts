@@ -1,0 +1,48 @@
+import type { Length } from '../calendar';
+import { UNIT_WORDS, type LengthMention } from './lengths';
+import type { Passage, Span } from './passage';
+
+export type PeriodMention = Span & { length: Length };
+
+const ADVERBS: [names: string, length: Length][] = [
+  ['weekly pw', { count: 1, unit: 'weeks' }],
+  ['fortnightly biweekly', { count: 2, unit: 'weeks' }],
+  ['monthly mthly pcm', { count: 1, unit: 'months' }],
+  ['quarterly qtr', { count: 3, unit: 'months' }],
+  ['semiannual semiannually', { count: 6, unit: 'months' }],
+  ['yearly annual annually', { count: 1, unit: 'years' }],
+  ['biennial biennially', { count: 2, unit: 'years' }],
+];
+const PERIOD_WORDS = new Map(
+  ADVERBS.flatMap(([names, length]) => names.split(' ').map((name) => [name, length] as const)),
+);
+/** What follows a price in "9.99/mo", "£30 p/m", "£30pm" and "$99 p.a.". */
+const PER_UNIT =
+  /^(?: ?[A-Z]{3})?(?: ?\/ ?(?:user|seat))?(?: ?\/ ?([a-z]+)| ?p[/.]?([mwa])| (mo|month|yr|year|wk|week))\b/i;
+
+/** Everything that says how often something is charged. */
+export function findPeriods(
+  passage: Passage,
+  lengths: LengthMention[],
+  prices: Span[],
+): PeriodMention[] {
+  const adverbs = passage.where(PERIOD_WORDS).map(({ value, ...span }): PeriodMention => {
+    const prefix = passage.word(span.first - 1).lower;
+    if (/^(?:half|semi|six)$/.test(prefix))
+      return { ...span, length: { count: 6, unit: 'months' } };
+    return { ...span, length: prefix === 'bi' ? { ...value, count: 2 } : value };
+  });
+  const suffixes = prices.flatMap((price) => {
+    const [written = '', slashed, initial, bare] = PER_UNIT.exec(passage.sequel(price)) ?? [];
+    const length = UNIT_WORDS.get(
+      (slashed ?? bare ?? initial ?? '').toLowerCase().replace(/^a$/, 'y'),
+    );
+    const { end } = passage.word(price.last);
+    return length && length.count >= 1
+      ? { ...passage.spanOf(end, end + written.length), length }
+      : [];
+  });
+  return [...adverbs, ...suffixes, ...lengths.filter(({ use }) => use === 'period')]
+    .filter(({ length }) => length.unit !== 'days' || length.count > 1)
+    .sort((a, b) => a.first - b.first);
+}

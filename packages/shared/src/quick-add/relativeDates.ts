@@ -1,0 +1,86 @@
+import { addDays, addLength, addMonths, type IsoDate, type Length } from '../calendar';
+import { UNIT_WORDS, type LengthMention } from './lengths';
+import type { Passage, Span } from './passage';
+import type { DateMention } from './printedDates';
+
+// Chrono would count these in the process's zone, which Hermes lets go stale.
+const DAYS_AWAY = new Map(
+  Object.entries({ yesterday: -1, today: 0, tonight: 0, tomorrow: 1, tmrw: 1, tmr: 1, tomoz: 1 }),
+);
+const WEEKDAYS = new Map(
+  [
+    'sun sunday',
+    'mon monday',
+    'tue tues tuesday',
+    'wed weds wednesday',
+    'thu thur thurs thursday',
+    'fri friday',
+    'sat saturday',
+  ].flatMap((names, weekday) => names.split(' ').map((name) => [name, weekday] as const)),
+);
+const DIRECTIONS = new Map(Object.entries({ last: -1, next: 1 }));
+const DAY_OF_MONTH = /\b(\d\d?)(?:st|nd|rd|th)\b|\bend of (?:the |this )?month/g;
+
+const mention = ({ first, last }: Span, date: IsoDate, pastDate = date): DateMention => ({
+  first,
+  last,
+  date,
+  pastDate,
+  isPrinted: false,
+});
+
+const moved = (from: IsoDate, { count, unit }: Length, direction: number) =>
+  addLength(from, { count: count * direction, unit });
+
+function weekdays(passage: Passage, from: IsoDate) {
+  return passage.where(WEEKDAYS).map((span) => {
+    const ahead = (span.value - new Date(from).getUTCDay() + 7) % 7;
+    const lead = passage.word(span.first - 1).lower;
+    if (lead === 'last') return mention(span, addDays(from, ahead - 7));
+    if (ahead === 0) return mention(span, lead === 'this' ? from : addDays(from, 7), from);
+    return mention(span, addDays(from, ahead), addDays(from, ahead - 7));
+  });
+}
+
+function daysOfMonth(passage: Passage, from: IsoDate) {
+  return passage.matches(DAY_OF_MONTH).flatMap((span) => {
+    const sequel = passage.sequel(span);
+    const isDay =
+      /\b(?:the|on|every|due|by|renews|ends|until|till?) $/i.test(passage.leadUp(span)) ||
+      /^ of (?:each|every|the|next) month/i.test(sequel);
+    if (
+      !isDay ||
+      /^ (?:floor|st|street|ave|gen|year|month|time|anniversary|birthday)\b/i.test(sequel)
+    )
+      return [];
+    const day = Number(span.match[1] ?? 31);
+    const months = addMonths(from, 0, day) < from || /^ (?:of )?next month/i.test(sequel) ? 1 : 0;
+    const date = addMonths(from, months, day);
+    return day >= 1 && day <= 31
+      ? mention(span, date, date === from ? from : addMonths(from, months - 1, day))
+      : [];
+  });
+}
+
+/** Days named by their distance from the day of writing: "tomorrow", "Friday", "in 3 days", "the 3rd". */
+export function findRelativeDates(
+  passage: Passage,
+  lengths: LengthMention[],
+  from: IsoDate,
+): DateMention[] {
+  return [
+    ...passage.where(DAYS_AWAY).map((span) => mention(span, addDays(from, span.value))),
+    ...weekdays(passage, from),
+    ...daysOfMonth(passage, from),
+    ...lengths
+      .filter(({ use }) => use === 'ahead' || use === 'ago')
+      .map((span) => mention(span, moved(from, span.length, span.use === 'ago' ? -1 : 1))),
+    // In a letter, "next month" is too vague to be a date.
+    ...(passage.isTerse ? passage.where(DIRECTIONS) : []).flatMap(({ first, value }) => {
+      const unit = UNIT_WORDS.get(passage.word(first + 1).lower);
+      return unit && unit.unit !== 'days'
+        ? mention({ first, last: first + 1 }, moved(from, unit, value))
+        : [];
+    }),
+  ];
+}
