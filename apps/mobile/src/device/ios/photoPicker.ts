@@ -1,0 +1,20 @@
+import type { launchImageLibrary } from 'react-native-image-picker';
+import type { PickedFile } from '../media';
+import { pathFromUrl } from './fileUrl';
+
+export type PhotoLibrary = typeof launchImageLibrary;
+
+export async function pickPhotos(launch: PhotoLibrary, limit: number): Promise<PickedFile[]> {
+  const response = await launch({
+    mediaType: 'photo',
+    selectionLimit: limit,
+    assetRepresentationMode: 'compatible',
+    // The library calls anything but PNG and GIF ".jpg", HEIC too. Below 1, it encodes a real JPEG.
+    quality: 0.9,
+  });
+  if (response.errorCode) throw new Error(response.errorMessage ?? response.errorCode);
+  return (response.assets ?? []).flatMap(({ uri, type = null }) => {
+    const mimeType = type === 'image/jpg' ? 'image/jpeg' : type;
+    return uri ? [{ path: pathFromUrl(uri), name: null, mimeType }] : [];
+  });
+}

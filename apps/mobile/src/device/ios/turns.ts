@@ -1,0 +1,9 @@
+/** Runs each task once those before it have settled. */
+export function createTurns() {
+  let last: Promise<unknown> = Promise.resolve();
+  return <Result>(task: () => Result | Promise<Result>): Promise<Result> => {
+    const result = last.then(task);
+    last = result.catch(() => {});
+    return result;
+  };
+}
