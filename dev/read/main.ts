@@ -1,9 +1,11 @@
 import { Refusal } from '@betimes/shared/refusal';
+import { readCsv } from './csv';
 import { scoreTexts } from './score';
 import { readTextLines } from './text';
 
 /** Each reader takes the arguments that follow its name, and prints what the app would read. */
 const READERS: Record<string, (args: string[]) => Promise<void>> = {
+  csv: readCsv,
   text: readTextLines,
   score: scoreTexts,
 };
