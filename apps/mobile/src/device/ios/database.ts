@@ -1,8 +1,8 @@
 import type { BatchQueryCommand, NitroSQLite } from 'react-native-nitro-sqlite';
 import type { Database, SqlValue, Statement } from '../database';
 import type { Device } from '../device';
+import { createTurns } from '../turns';
 import { fieldsOf } from './nativeError';
-import { createTurns } from './turns';
 
 type Open = typeof NitroSQLite.open;
 type Connection = Pick<ReturnType<Open>, 'executeAsync' | 'executeBatchAsync' | 'close'>;

@@ -2,8 +2,8 @@ import { SYSTEM_CAP, type Reminder } from '@betimes/shared/reminders/reminder';
 import type Notifee from '@notifee/react-native';
 import type { TriggerNotification, TriggerType } from '@notifee/react-native';
 import type { PendingReminder, ReminderScheduler } from '../notifications';
+import { createTurns } from '../turns';
 import { CATEGORIES, notificationFor, permissionIn, subjectOf } from './notification';
-import { createTurns } from './turns';
 
 export type SchedulerLibrary = Pick<
   typeof Notifee,

@@ -1,6 +1,6 @@
 import type * as ZipArchive from 'react-native-zip-archive';
 import type { OnProgress, Zip } from '../files';
-import { createTurns } from './turns';
+import { createTurns } from '../turns';
 
 export type ZipLibrary = Pick<typeof ZipArchive, 'zip' | 'unzip' | 'listContents' | 'subscribe'>;
 
