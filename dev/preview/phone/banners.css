@@ -28,7 +28,11 @@
     flex-wrap: wrap;
     border: 1px solid var(--hairline);
     border-radius: 22px;
-    background: light-dark(var(--card), var(--quiet-wash));
+    background: var(--card);
+
+    @media (prefers-color-scheme: dark) {
+      background: var(--quiet-wash);
+    }
   }
 
   .banner-text {

@@ -6,9 +6,23 @@ import {
   type PDFPageProxy,
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import workerUrl from 'pdfjs-dist/legacy/build/pdf.worker.min.mjs?url';
-import { readFile } from './opfs';
+import { nameOf, readFile } from './opfs';
 
 GlobalWorkerOptions.workerSrc = workerUrl;
+
+const assets = import.meta.glob<string>(
+  '../../../node_modules/pdfjs-dist/{standard_fonts,wasm}/*.{pfb,ttf,wasm}',
+  { eager: true, exhaustive: true, query: '?url', import: 'default' },
+);
+
+/** Serves pdf.js its fonts, and the decoders that scanned pages need, from the preview's own files. */
+class BinaryDataFactory {
+  async fetch({ filename }: { filename: string }): Promise<Uint8Array> {
+    const url = Object.entries(assets).find(([path]) => nameOf(path) === filename)?.[1];
+    if (!url) throw new Error(`The preview has no ${filename}.`);
+    return new Uint8Array(await (await fetch(url)).arrayBuffer());
+  }
+}
 
 /** A canvas of the page's shape. It is drawn when it nears the view, so a long PDF opens at once. */
 function canvasFor(page: PDFPageProxy, container: HTMLElement, signal: AbortSignal) {
@@ -44,7 +58,7 @@ function canvasFor(page: PDFPageProxy, container: HTMLElement, signal: AbortSign
 export async function drawPdf(path: string, container: HTMLElement, signal: AbortSignal) {
   const data = await (await readFile(path)).arrayBuffer();
   signal.throwIfAborted();
-  const loading = getDocument({ data, verbosity: VerbosityLevel.ERRORS });
+  const loading = getDocument({ data, BinaryDataFactory, verbosity: VerbosityLevel.ERRORS });
   signal.addEventListener('abort', () => void loading.destroy());
   const pdf = await loading.promise;
   const pages = await Promise.all(

@@ -1,10 +1,13 @@
 import type { OnProgress, Zip } from '@betimes/mobile/src/device/files';
-import { BlobReader, ZipReader, ZipWriter } from '@zip.js/zip.js';
+import { BlobReader, configure, ZipReader, ZipWriter } from '@zip.js/zip.js';
 import { files } from './files';
 import { filesBeneath, folderAt, openForWriting, parentOf, readFile } from './opfs';
 
 /** Photos and PDFs are compressed already, so only text is worth the time. */
 const COMPRESSIBLE = /\.(jsonl?|ndjson|csv|txt)$/i;
+const UNPACKED_AT_ONCE = 4;
+
+configure({ chunkSize: 2 ** 22, useWebWorkers: false });
 
 /** Odd names are listed as they are, since refusing them is the app's job. */
 const entriesOf = async (archive: string) =>
@@ -12,20 +15,18 @@ const entriesOf = async (archive: string) =>
     filenameValidation: 'tolerant',
   }).getEntries();
 
-/** Works through the parts in turn, and reports the share of all their bytes that is done. */
-async function withProgress<Part>(
-  parts: Part[],
-  sizeOf: (part: Part) => number,
-  onProgress: OnProgress | undefined,
-  work: (part: Part, onprogress: (bytes: number) => undefined) => Promise<unknown>,
-): Promise<void> {
-  const total = parts.reduce((sum, part) => sum + sizeOf(part), 0) || 1;
+/** Returns a maker of listeners, one an entry, which together report the share of all bytes done. */
+function progressOver(sizes: number[], onProgress?: OnProgress) {
+  const total = sizes.reduce((sum, size) => sum + size, 0) || 1;
   let done = 0;
-  for (const part of parts) {
-    await work(part, (bytes) => void onProgress?.(Math.min((done + bytes) / total, 1)));
-    done += sizeOf(part);
-  }
-  onProgress?.(1);
+  return () => {
+    let counted = 0;
+    return (bytes: number) => {
+      done += bytes - counted;
+      counted = bytes;
+      onProgress?.(Math.min(done / total, 1));
+    };
+  };
 }
 
 export const zip: Zip = {
@@ -35,16 +36,14 @@ export const zip: Zip = {
       async ({ path, handle }) => ({ path, file: await handle.getFile() }),
     );
     const writer = new ZipWriter(await openForWriting(target));
-    await withProgress(
-      contents,
-      ({ file }) => file.size,
+    const listener = progressOver(
+      contents.map(({ file }) => file.size),
       onProgress,
-      ({ path, file }, onprogress) =>
-        writer.add(path, new BlobReader(file), {
-          level: COMPRESSIBLE.test(path) ? 6 : 0,
-          onprogress,
-        }),
     );
+    for (const { path, file } of contents) {
+      const level = COMPRESSIBLE.test(path) ? 6 : 0;
+      await writer.add(path, new BlobReader(file), { level, onprogress: listener() });
+    }
     await writer.close();
   },
 
@@ -66,17 +65,30 @@ export const zip: Zip = {
       ({ filename }) => exact.has(filename) || folders.some((name) => filename.startsWith(name)),
     );
     await files.makeFolder(folder);
-    await withProgress(
-      wanted,
-      (entry) => entry.uncompressedSize,
+    const listener = progressOver(
+      wanted.map((entry) => entry.compressedSize),
       onProgress,
-      async (entry, onprogress) => {
+    );
+
+    const queue = wanted.values();
+    const failures: unknown[] = [];
+    async function work() {
+      for (const entry of queue) {
+        if (failures.length > 0) return;
         // The browser refuses ".." as a name, so no entry can land outside the folder.
         const path = `${folder}/${entry.filename}`;
-        if (entry.directory) return files.makeFolder(path);
-        await files.makeFolder(parentOf(path));
-        await entry.getData(await openForWriting(path), { checkCrc32: true, onprogress });
-      },
+        await files.makeFolder(entry.directory ? path : parentOf(path));
+        if (entry.directory) continue;
+        await entry.getData(await openForWriting(path), {
+          checkCrc32: true,
+          onprogress: listener(),
+        });
+      }
+    }
+    // All writing ends before a failure is reported, so that the app can remove the folder.
+    await Promise.all(
+      Array.from({ length: UNPACKED_AT_ONCE }, () => work().catch((error) => failures.push(error))),
     );
+    if (failures.length > 0) throw failures[0];
   },
 };
