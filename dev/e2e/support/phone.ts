@@ -21,7 +21,7 @@ export type Phone = ReturnType<typeof phoneOn>;
 
 /** What a test can do to the phone around the app. */
 export function phoneOn(page: Page) {
-  /** A call of `window.betimes`. Each resolves once scheduling has settled. */
+  /** A call of `window.betimes`. It waits for scheduling, and so for an open permission prompt. */
   const script = <Name extends keyof typeof scripting>(name: Name) =>
     ((argument) =>
       page.evaluate(
@@ -46,7 +46,7 @@ export function phoneOn(page: Page) {
     /** Quits the app and launches it again. */
     async relaunch() {
       await page.reload();
-      await script('pending')();
+      await script('ready')();
     },
 
     /** Answers the permission prompt, or the dialog that stands for iOS Settings. */

@@ -28,7 +28,7 @@ async function launch(page: Page, now: string | null) {
     }, Date.parse(now));
   }
   await page.goto('/');
-  await phoneOn(page).pending();
+  await page.evaluate(() => window.betimes.ready());
 }
 
 /** `page` arrives with the app open. `test.use` overrides `now`, `viewport`, `locale` and `timezoneId`. */

@@ -6,11 +6,18 @@ import { enterForeground } from './foreground';
 let openPrompt: Promise<void> | null = null;
 
 async function ask(title: string, message: string): Promise<void> {
+  // A script can set the permission while the question is up.
+  const answered = new AbortController();
+  const unsubscribe = usePhone.subscribe((phone, before) => {
+    if (phone.permission !== before.permission) answered.abort();
+  });
   const choice = await showDialog({
     title,
     content: <p>{message}</p>,
     choices: ["Don't Allow", 'Allow'],
+    signal: answered.signal,
   });
+  unsubscribe();
   if (choice) usePhone.setState({ permission: choice === 'Allow' ? 'granted' : 'denied' });
 }
 

@@ -5,8 +5,9 @@ import { filesBeneath, folderAt, openForWriting, parentOf, readFile } from './op
 
 /** Photos and PDFs are compressed already, so only text is worth the time. */
 const COMPRESSIBLE = /\.(jsonl?|ndjson|csv|txt)$/i;
-const UNPACKED_AT_ONCE = 4;
+const ENTRIES_AT_ONCE = 4;
 
+// Each write to disk is costly, so chunks are large. Workers would only add a copy of each.
 configure({ chunkSize: 2 ** 22, useWebWorkers: false });
 
 /** Odd names are listed as they are, since refusing them is the app's job. */
@@ -29,6 +30,19 @@ function progressOver(sizes: number[], onProgress?: OnProgress) {
   };
 }
 
+/** All work ends before a failure is reported, so that the app can remove what was written. */
+async function severalAtOnce<Entry>(entries: Entry[], work: (entry: Entry) => Promise<unknown>) {
+  const queue = entries.values();
+  const failures: unknown[] = [];
+  const lanes = Array.from({ length: ENTRIES_AT_ONCE }, async () => {
+    for (const entry of queue) {
+      if (failures.length === 0) await work(entry).catch((error) => failures.push(error));
+    }
+  });
+  await Promise.all(lanes);
+  if (failures.length > 0) throw failures[0];
+}
+
 export const zip: Zip = {
   async pack(folder, target, onProgress) {
     const contents = await Array.fromAsync(
@@ -40,11 +54,15 @@ export const zip: Zip = {
       contents.map(({ file }) => file.size),
       onProgress,
     );
-    for (const { path, file } of contents) {
-      const level = COMPRESSIBLE.test(path) ? 6 : 0;
-      await writer.add(path, new BlobReader(file), { level, onprogress: listener() });
+    try {
+      for (const { path, file } of contents) {
+        const level = COMPRESSIBLE.test(path) ? 6 : 0;
+        await writer.add(path, new BlobReader(file), { level, onprogress: listener() });
+      }
+    } finally {
+      // A file that is open for writing can't be removed.
+      await writer.close();
     }
-    await writer.close();
   },
 
   async list(archive) {
@@ -69,26 +87,12 @@ export const zip: Zip = {
       wanted.map((entry) => entry.compressedSize),
       onProgress,
     );
-
-    const queue = wanted.values();
-    const failures: unknown[] = [];
-    async function work() {
-      for (const entry of queue) {
-        if (failures.length > 0) return;
-        // The browser refuses ".." as a name, so no entry can land outside the folder.
-        const path = `${folder}/${entry.filename}`;
-        await files.makeFolder(entry.directory ? path : parentOf(path));
-        if (entry.directory) continue;
-        await entry.getData(await openForWriting(path), {
-          checkCrc32: true,
-          onprogress: listener(),
-        });
-      }
-    }
-    // All writing ends before a failure is reported, so that the app can remove the folder.
-    await Promise.all(
-      Array.from({ length: UNPACKED_AT_ONCE }, () => work().catch((error) => failures.push(error))),
-    );
-    if (failures.length > 0) throw failures[0];
+    await severalAtOnce(wanted, async (entry) => {
+      // The browser refuses ".." as a name, so no entry can land outside the folder.
+      const path = `${folder}/${entry.filename}`;
+      if (entry.directory) return files.makeFolder(path);
+      await files.makeFolder(parentOf(path));
+      await entry.getData(await openForWriting(path), { checkCrc32: true, onprogress: listener() });
+    });
   },
 };
