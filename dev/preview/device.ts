@@ -47,6 +47,7 @@ export function createBrowserDevice(openDatabase: Device['openDatabase']): Devic
     clipboard: { read: () => navigator.clipboard.readText().catch(() => '') },
     // A desktop has nothing to buzz.
     haptics: { success() {} },
+    animatesNatively: false,
     views: { DatePicker, PdfView },
   };
 }

@@ -33,4 +33,6 @@ export interface Device {
   clipboard: { read(): Promise<string> };
   haptics: { success(): void };
   views: NativeViews;
+  /** Whether `Animated` can run off the JavaScript thread. */
+  animatesNatively: boolean;
 }

@@ -53,6 +53,7 @@ export function createIphone(): Device {
     links: createLinks(Linking),
     clipboard: { read: () => Clipboard.getString() },
     haptics: { success: () => trigger('notificationSuccess') },
+    animatesNatively: true,
     views: {
       DatePicker: createDatePicker(DateTimePicker),
       PdfView: createPdfView(() => import('react-native-pdf')),

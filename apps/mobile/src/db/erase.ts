@@ -1,0 +1,15 @@
+import { FIRST_PREFERENCES } from '@betimes/shared/item/defaults';
+import type { Database } from '../device/database';
+import { putSettings } from './settings';
+
+/** Deletes every record. Attachments, snoozes and reminder days go with their items. */
+export const eraseRecords = (db: Database): Promise<void> =>
+  db.commit([
+    { sql: 'DELETE FROM items' },
+    { sql: 'DELETE FROM categories' },
+    { sql: 'DELETE FROM scheduled_reminders' },
+    putSettings({ ...FIRST_PREFERENCES, lastExportAt: null, lastBackupAt: null }),
+  ]);
+
+/** Writes the file anew from the rows that are left, so that nothing deleted stays in it. */
+export const compact = (db: Database): Promise<unknown> => db.query('VACUUM');

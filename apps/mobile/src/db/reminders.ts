@@ -1,0 +1,64 @@
+import type { RemindedItem } from '@betimes/shared/reminders/messages';
+import type { Moment, Occurrence } from '@betimes/shared/reminders/occurrences';
+import { MOST_SCHEDULED } from '@betimes/shared/reminders/plan';
+import type { Database, Statement } from '../device/database';
+import { fromStored, type Stored } from './items';
+import { upsertInto } from './sql';
+
+export interface ScheduledReminder {
+  id: string;
+  itemId: string;
+  offsetDays: number;
+  fireAt: string;
+  notificationId: string;
+}
+
+type Snooze = Occurrence & { itemId: string };
+
+/**
+ * The active items that could have a place in the plan: those that alert by the day on which the
+ * slots run out, renewals whose later periods might, and the snoozed.
+ */
+export async function readItemsToPlan(db: Database, moment: Moment): Promise<RemindedItem[]> {
+  const [rows, snoozes] = await Promise.all([
+    db.query<Stored<Omit<RemindedItem, 'snooze'>>>(
+      `SELECT id, title, type, merchant, deadlineDate, noticeDays, billingDay, renewalPeriod,
+        reminderOffsets, alertTime
+      FROM items WHERE id IN (
+        SELECT itemId FROM reminder_days WHERE (fireDate >= ? OR repeats) AND fireDate <= coalesce(
+          (SELECT fireDate FROM reminder_days WHERE fireDate > ?
+            ORDER BY fireDate LIMIT 1 OFFSET ${MOST_SCHEDULED}),
+          '9999-12-31')
+        UNION ALL SELECT itemId FROM snoozes)`,
+      [moment.yesterday, moment.today],
+    ),
+    db.query<Snooze>('SELECT * FROM snoozes'),
+  ]);
+  const snoozeOf = new Map(snoozes.map((snooze) => [snooze.itemId, snooze]));
+  return rows.map((row) => fromStored({ ...row, snooze: snoozeOf.get(row.id) ?? null }));
+}
+
+export async function readSnooze(db: Database, itemId: string): Promise<Occurrence | null> {
+  const [snooze] = await db.query<Snooze>('SELECT * FROM snoozes WHERE itemId = ?', [itemId]);
+  return snooze ?? null;
+}
+
+export const putSnooze: (snooze: Snooze) => Statement = upsertInto('snoozes', [
+  'itemId',
+  'deadlineDate',
+  'date',
+  'time',
+]);
+
+export const readScheduled = (db: Database): Promise<ScheduledReminder[]> =>
+  db.query('SELECT * FROM scheduled_reminders ORDER BY fireAt');
+
+export const putScheduled: (reminder: ScheduledReminder) => Statement = upsertInto(
+  'scheduled_reminders',
+  ['id', 'itemId', 'offsetDays', 'fireAt', 'notificationId'],
+);
+
+export const dropScheduled = (id: string): Statement => ({
+  sql: 'DELETE FROM scheduled_reminders WHERE id = ?',
+  params: [id],
+});

@@ -1,0 +1,15 @@
+import type { Files } from '../../device/files';
+
+/** Proof files live in this folder of the documents folder. */
+export const PROOF_FOLDER = 'proof';
+
+export const absolutePath = (files: Files, localPath: string): string =>
+  `${files.documents}/${localPath}`;
+
+/** Holds one folder of working files for each launch. */
+export const workRoot = (files: Files): string => `${files.caches}/work`;
+
+/** Removes what is no longer needed. A failure isn't the owner's concern: the next launch sweeps. */
+export async function discard(files: Files, paths: string[]): Promise<void> {
+  for (const path of paths) await files.remove(path).catch(() => undefined);
+}

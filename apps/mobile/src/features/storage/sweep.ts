@@ -1,0 +1,47 @@
+import { unclaimedPaths } from '../../db/attachments';
+import { assertIntact } from '../../db/open';
+import type { Files } from '../../device/files';
+import type { Services } from '../../store/services';
+import { absolutePath, discard, PROOF_FOLDER, workRoot } from './paths';
+
+const pathsIn = async (files: Files, folder: string) =>
+  (await files.list(folder)).map(({ name }) => `${folder}/${name}`);
+
+async function proofWithoutRows({ db, device: { files } }: Services): Promise<string[]> {
+  const stored = await files.list(absolutePath(files, PROOF_FOLDER));
+  const unclaimed = await unclaimedPaths(
+    db,
+    stored.map(({ name }) => `${PROOF_FOLDER}/${name}`),
+  );
+  // A damaged database could have lost the row of a file that the owner still wants.
+  if (unclaimed.length > 0) await assertIntact(db);
+  return unclaimed.map((localPath) => absolutePath(files, localPath));
+}
+
+/** What the pickers, the scanner, iOS's Inbox and the app's own work have left lying about. */
+export async function temporaryCopies(files: Files): Promise<string[]> {
+  const scans = (await pathsIn(files, files.documents)).filter((path) =>
+    path.startsWith(`${files.documents}/DOCUMENT_SCAN_`),
+  );
+  return scans.concat(
+    await pathsIn(files, `${files.documents}/Inbox`),
+    await pathsIn(files, files.temporary),
+    await pathsIn(files, workRoot(files)),
+  );
+}
+
+/** Removes the files that an earlier launch left when it was cut short. */
+export const sweep = (services: Services): Promise<void> =>
+  services.inTurn(async () => {
+    const { files, openedFiles } = services.device;
+    const leftovers = (await temporaryCopies(files)).concat(await proofWithoutRows(services));
+    // Asked last, so that a file that arrived during the listing is spared too.
+    const inUse = [services.workFolder, ...(await openedFiles.received())];
+    // iOS spells one path with and without /private in front, so the start isn't compared.
+    const holdsOneInUse = (path: string) =>
+      inUse.some((used) => `${used}/`.includes(`${path.replace(/^\/private/, '')}/`));
+    await discard(
+      files,
+      leftovers.filter((path) => !holdsOneInUse(path)),
+    );
+  });
