@@ -1,0 +1,196 @@
+import { radius, size, space } from '@betimes/theme';
+import { Children, isValidElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { makeStyles } from '../theme/theme';
+import { FieldError, FilledMark } from './FieldNotes';
+import { Icon, IconDisc, type IconName } from './Icon';
+import { BareInput, type InputProps } from './Input';
+import { Text } from './Text';
+import { Control } from './Control';
+
+/** A card of rows with hairlines between them. */
+export function RowGroup({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.group}>
+      {Children.toArray(children).map((row, index) => (
+        <View key={isValidElement(row) ? row.key : index} style={index > 0 && styles.divided}>
+          {row}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+interface Heading {
+  /** An icon for the round badge, or something to show in its place. */
+  icon: IconName | React.JSX.Element;
+  label: string;
+  /** A second line, under the label. */
+  hint?: string | undefined;
+  danger?: boolean | undefined;
+  filled?: boolean | undefined;
+  error?: string | undefined;
+}
+
+function RowHeading({ icon, label, hint, danger, filled, yields }: Heading & { yields: boolean }) {
+  const styles = useStyles();
+  return (
+    <>
+      {typeof icon === 'string' ? (
+        <IconDisc name={icon} tone={danger ? 'alarm' : 'calm'} />
+      ) : (
+        <View style={styles.badge}>{icon}</View>
+      )}
+      <View style={yields ? styles.wideLabel : styles.label}>
+        <Text variant="label" ink={danger ? 'alarm' : 'text'}>
+          {label}
+        </Text>
+        {!!hint && (
+          <Text variant="small" ink="muted">
+            {hint}
+          </Text>
+        )}
+      </View>
+      {filled && <FilledMark />}
+    </>
+  );
+}
+
+function WithError({ error, children }: { error: string | undefined; children: ReactNode }) {
+  const styles = useStyles();
+  return (
+    <View style={!!error && styles.aboveError}>
+      {children}
+      <FieldError message={error} />
+    </View>
+  );
+}
+
+interface RowProps extends Heading {
+  value?: string | undefined;
+  /** Makes the row a button, with a chevron. */
+  onPress?: (() => unknown) | undefined;
+  /** Makes it one choice of a set, with a tick in place of the chevron. */
+  selected?: boolean | undefined;
+  disabled?: boolean;
+}
+
+export function Row({ value, onPress, selected, disabled = false, ...heading }: RowProps) {
+  const styles = useStyles();
+  const sentence = [heading.label, value, heading.hint].filter(Boolean).join(', ');
+  const content = (
+    <>
+      <RowHeading {...heading} yields={!value || value.length < heading.label.length} />
+      {!!value && (
+        <Text
+          ink="muted"
+          style={value.length < heading.label.length ? styles.shortValue : styles.value}
+        >
+          {value}
+        </Text>
+      )}
+      {selected && <Icon name="checkmark" ink="calm" />}
+      {onPress && selected === undefined && !heading.danger && (
+        <Icon name="chevron-forward" size={16} ink="muted" />
+      )}
+    </>
+  );
+  return (
+    <WithError error={heading.error}>
+      {onPress ? (
+        <Control
+          label={sentence}
+          accessibilityRole={selected === undefined ? 'button' : 'radio'}
+          aria-checked={selected}
+          onPress={onPress}
+          disabled={disabled}
+          style={styles.row}
+        >
+          {content}
+        </Control>
+      ) : (
+        <View accessible role="group" accessibilityLabel={sentence} style={styles.row}>
+          {content}
+        </View>
+      )}
+    </WithError>
+  );
+}
+
+export function InputRow({
+  icon,
+  label,
+  filled,
+  error,
+  ...input
+}: Omit<Heading, 'hint' | 'danger'> & InputProps) {
+  const styles = useStyles();
+  return (
+    <WithError error={error}>
+      <View style={[styles.row, styles.aroundInput]}>
+        <RowHeading icon={icon} label={label} filled={filled} yields={false} />
+        <BareInput
+          label={label}
+          placeholder="Optional"
+          returnKeyType="done"
+          style={styles.input}
+          {...input}
+        />
+      </View>
+    </WithError>
+  );
+}
+
+/** The whole row is the switch, which makes a larger target than the system's own. */
+export function SwitchRow({
+  isOn,
+  onChange,
+  ...heading
+}: Heading & { isOn: boolean; onChange(isOn: boolean): void }) {
+  const styles = useStyles();
+  return (
+    <Control
+      label={heading.label}
+      accessibilityHint={heading.hint}
+      accessibilityRole="switch"
+      aria-checked={isOn}
+      onPress={() => onChange(!isOn)}
+      style={styles.row}
+    >
+      <RowHeading {...heading} yields />
+      <View style={[styles.track, isOn && styles.trackOn]}>
+        <View style={styles.knob} />
+      </View>
+    </Control>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  group: {
+    paddingHorizontal: 14,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+  },
+  divided: { borderTopWidth: 1, borderTopColor: colors.hairline },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    minHeight: size.control,
+    paddingVertical: space.s,
+  },
+  aroundInput: { paddingVertical: space.xs },
+  aboveError: { paddingBottom: space.m },
+  badge: { width: 32, alignItems: 'center' },
+  label: { maxWidth: '50%' },
+  wideLabel: { flex: 1 },
+  value: { flex: 1, textAlign: 'right' },
+  shortValue: { maxWidth: '45%', textAlign: 'right' },
+  input: { textAlign: 'right' },
+  track: { width: 51, padding: 2, borderRadius: radius.pill, backgroundColor: colors.quiet.fill },
+  trackOn: { alignItems: 'flex-end', backgroundColor: colors.calm.fill },
+  knob: { width: 27, height: 27, borderRadius: radius.pill, backgroundColor: colors.knob },
+}));

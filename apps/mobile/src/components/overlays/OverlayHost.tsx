@@ -1,0 +1,42 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useOverlays } from './overlays';
+import { ProgressView } from './ProgressView';
+import { SheetView } from './SheetView';
+import { ToastView } from './ToastView';
+
+function Overlays() {
+  const { sheet, progress, toast } = useOverlays();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.layer]}>
+      <View style={[styles.fill, styles.layer]}>
+        {sheet && <SheetView key={sheet.id} sheet={sheet} />}
+        {progress && <ProgressView progress={progress} />}
+        {toast && <ToastView toast={toast} />}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** Wraps each screen of the stack. The focused one shows the overlays. */
+export function OverlayHost({ children }: { children: ReactNode }) {
+  const isFocused = useIsFocused();
+  const isCovered = useOverlays(
+    ({ sheet, progress }) => sheet?.isOpen === true || progress !== null,
+  );
+  return (
+    <View style={styles.fill}>
+      {/* Kept as a native view, or hiding it from VoiceOver would move all that it holds. */}
+      <View collapsable={false} aria-hidden={isCovered} style={styles.fill}>
+        {children}
+      </View>
+      {isFocused && <Overlays />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  layer: { pointerEvents: 'box-none', overflow: 'hidden' },
+});
