@@ -1,0 +1,40 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo, type ReactNode } from 'react';
+import { OverlayHost } from '../../src/components/overlays/OverlayHost';
+import { dropSheet } from '../../src/components/overlays/overlays';
+import type { Routes } from '../../src/store/routes';
+import { useTheme } from '../../src/theme/theme';
+import { DetailScreen } from '../screens/DetailScreen';
+import { EditorScreen } from '../screens/EditorScreen';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+const MODAL = { presentation: 'fullScreenModal' } as const;
+
+const withOverlays = ({ children }: { children: ReactNode }) => (
+  <OverlayHost>{children}</OverlayHost>
+);
+
+export function RootStack() {
+  const { scheme, colors } = useTheme();
+  const navigationTheme = useMemo(() => {
+    const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
+    return { ...base, colors: { ...base.colors, background: colors.ground } };
+  }, [scheme, colors]);
+
+  return (
+    <NavigationContainer
+      theme={navigationTheme}
+      documentTitle={{ enabled: false }}
+      onStateChange={dropSheet}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={withOverlays}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="Detail" component={DetailScreen} />
+        <Stack.Screen name="Editor" component={EditorScreen} options={MODAL} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,31 @@
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { deferred } from '../../src/components/deferred';
+import { useUpkeep } from '../../src/features/launch/useUpkeep';
+import { useAlertResponses } from '../../src/features/reminders/useAlertResponses';
+import type { TabRoutes } from '../../src/store/routes';
+import { DeadlinesScreen } from '../screens/DeadlinesScreen';
+import { TabPill } from './TabPill';
+
+const CategoriesScreen = deferred(
+  async () => (await import('../screens/CategoriesScreen')).CategoriesScreen,
+);
+const SettingsScreen = deferred(
+  async () => (await import('../screens/SettingsScreen')).SettingsScreen,
+);
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const tabBar = (props: BottomTabBarProps) => <TabPill {...props} />;
+
+export function Tabs() {
+  // The tabs lie under every other screen, so what listens here listens for as long as the app runs.
+  useUpkeep();
+  useAlertResponses();
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={tabBar}>
+      <Tab.Screen name="Deadlines" component={DeadlinesScreen} />
+      <Tab.Screen name="Categories" component={CategoriesScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+}

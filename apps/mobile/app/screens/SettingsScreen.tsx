@@ -1,0 +1,34 @@
+import { Row, RowGroup } from '../../src/components/Rows';
+import { Screen, ScreenBody, ScreenTitle } from '../../src/components/Screen';
+import { Section } from '../../src/components/Section';
+import { readBytesStored } from '../../src/db/attachments';
+import { readSettings } from '../../src/db/settings';
+import { AboutRows } from '../../src/features/settings/AboutRows';
+import { DeleteAllRow } from '../../src/features/settings/DeleteAllRow';
+import { ReminderSettings } from '../../src/features/settings/ReminderSettings';
+import { useFormat } from '../../src/store/services';
+import { useQuery } from '../../src/store/useQuery';
+
+export function SettingsScreen() {
+  const format = useFormat();
+  const settings = useQuery(readSettings);
+  const bytesStored = useQuery(readBytesStored);
+  if (!settings || bytesStored === undefined) return null;
+  return (
+    <Screen>
+      <ScreenBody>
+        <ScreenTitle title="Settings" />
+        <ReminderSettings preferences={settings} />
+        <Section title="Your data">
+          <RowGroup>
+            <Row icon="folder-outline" label="Storage used" value={format.bytes(bytesStored)} />
+          </RowGroup>
+        </Section>
+        <RowGroup>
+          <DeleteAllRow />
+        </RowGroup>
+        <AboutRows />
+      </ScreenBody>
+    </Screen>
+  );
+}

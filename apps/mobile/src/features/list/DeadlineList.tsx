@@ -1,0 +1,90 @@
+import { space } from '@betimes/theme';
+import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View, VirtualizedList } from 'react-native';
+import { useTabBarClearance } from '../../components/Screen';
+import { useTheme } from '../../theme/theme';
+import { DeadlineRow } from './DeadlineRow';
+import { EmptyList } from './EmptyList';
+import { Filters } from './Filters';
+import { layOutList, rowHeight, type Slot } from './layout';
+import { NextDeadlineCard } from './NextDeadlineCard';
+import { SectionHeader } from './SectionHeader';
+import { useListWindow } from './useListWindow';
+
+interface Props {
+  title: ReactNode;
+  /** Called once the first rows, or the empty state, are on screen. */
+  onShown(): void;
+}
+
+export function DeadlineList({ title, onShown }: Props) {
+  const { page, scrolledTo } = useListWindow();
+  const heightOfRow = rowHeight(useTheme().textScale);
+  const paddingBottom = useTabBarClearance();
+  const [headerHeight, setHeaderHeight] = useState(0);
+  // A search opens the finished section, so that no match is hidden.
+  const [isOpenWhen, setIsOpenWhen] = useState({ browsing: false, searching: true });
+
+  const isLoaded = page !== undefined;
+  useEffect(() => {
+    if (isLoaded) onShown();
+  }, [isLoaded, onShown]);
+  if (!page) return null;
+
+  const { filter, today, counts, next, rowAt } = page;
+  const mode = filter.search.trim() ? 'searching' : 'browsing';
+  const showsFinished = isOpenWhen[mode];
+  const toggleFinished = () => setIsOpenWhen({ ...isOpenWhen, [mode]: !showsFinished });
+  const { slotCount, slotAt } = layOutList(counts, showsFinished, heightOfRow);
+  const isFiltered = Boolean(filter.search || filter.type || filter.category);
+
+  function renderSlot({ item: { section, position, length } }: { item: Slot }) {
+    if (position === null) {
+      const toggle =
+        section === 'finished' ? { isOpen: showsFinished, onPress: toggleFinished } : null;
+      return <SectionHeader section={section} count={counts[section]} toggle={toggle} />;
+    }
+    const row = rowAt(position);
+    return row ? <DeadlineRow {...row} today={today} /> : <View style={{ height: length }} />;
+  }
+
+  return (
+    <VirtualizedList
+      data={page}
+      getItemCount={() => slotCount}
+      getItem={(_, index) => slotAt(index)}
+      getItemLayout={(_, index) => {
+        const { offset, length } = slotAt(index);
+        return { index, length, offset: headerHeight + offset };
+      }}
+      keyExtractor={({ section, position }: Slot) =>
+        position === null ? section : (rowAt(position)?.id ?? `unread-${position}`)
+      }
+      renderItem={renderSlot}
+      onScroll={({ nativeEvent }) =>
+        scrolledTo((nativeEvent.contentOffset.y - headerHeight) / heightOfRow)
+      }
+      scrollEventThrottle={16}
+      initialNumToRender={9}
+      windowSize={2}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
+      contentContainerStyle={{ paddingBottom }}
+      ListHeaderComponent={
+        <View
+          style={styles.header}
+          onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}
+        >
+          {title}
+          {next && mode === 'browsing' && <NextDeadlineCard item={next} />}
+          {(slotCount > 0 || isFiltered) && <Filters />}
+          {slotCount === 0 && <EmptyList isFiltered={isFiltered} />}
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: space.m, paddingHorizontal: space.l, paddingTop: space.xs },
+});
