@@ -1,0 +1,32 @@
+import { appServices } from './appReady';
+
+type Calls = typeof import('./scriptCalls');
+
+/** A call can be made at any moment. It waits for the app, and resolves once scheduling has settled. */
+const whenSettled =
+  <Args extends unknown[], Result>(pick: (calls: Calls) => (...args: Args) => Result) =>
+  async (...args: Args): Promise<Awaited<Result>> => {
+    const [{ reminders }, calls] = await Promise.all([appServices(), import('./scriptCalls')]);
+    const result = await pick(calls)(...args);
+    await reminders.settled();
+    return result;
+  };
+
+export const scripting = {
+  ready: async () => void (await appServices()),
+  seed: whenSettled((calls) => calls.seed),
+  pending: whenSettled((calls) => calls.pending),
+  loadSampleData: whenSettled((calls) => calls.loadSampleData),
+  setClock: whenSettled((calls) => calls.setClock),
+  setZone: whenSettled((calls) => calls.setZone),
+  setPermission: whenSettled((calls) => calls.setPermission),
+  setTextScale: whenSettled((calls) => calls.setTextScale),
+  foreground: whenSettled((calls) => calls.foreground),
+  openFile: whenSettled((calls) => calls.openFile),
+};
+
+declare global {
+  interface Window {
+    betimes: typeof scripting;
+  }
+}
