@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, type ReactNode } from 'react';
+import { deferred } from '../../src/components/deferred';
 import { OverlayHost } from '../../src/components/overlays/OverlayHost';
 import { dropSheet } from '../../src/components/overlays/overlays';
 import type { Routes } from '../../src/store/routes';
@@ -8,6 +9,15 @@ import { useTheme } from '../../src/theme/theme';
 import { DetailScreen } from '../screens/DetailScreen';
 import { EditorScreen } from '../screens/EditorScreen';
 import { Tabs } from './Tabs';
+
+const ViewerScreen = deferred(async () => (await import('../screens/ViewerScreen')).ViewerScreen);
+const ImportArchiveScreen = deferred(
+  async () => (await import('../screens/ImportArchiveScreen')).ImportArchiveScreen,
+);
+const MoneyScreen = deferred(async () => (await import('../screens/MoneyScreen')).MoneyScreen);
+const MoneyItemsScreen = deferred(
+  async () => (await import('../screens/MoneyItemsScreen')).MoneyItemsScreen,
+);
 
 const Stack = createNativeStackNavigator<Routes>();
 
@@ -34,6 +44,10 @@ export function RootStack() {
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Detail" component={DetailScreen} />
         <Stack.Screen name="Editor" component={EditorScreen} options={MODAL} />
+        <Stack.Screen name="Viewer" component={ViewerScreen} options={MODAL} />
+        <Stack.Screen name="ImportArchive" component={ImportArchiveScreen} options={MODAL} />
+        <Stack.Screen name="Money" component={MoneyScreen} />
+        <Stack.Screen name="MoneyItems" component={MoneyItemsScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { deferred } from '../../src/components/deferred';
+import { useOpenedFiles } from '../../src/features/transfer/useOpenedFiles';
 import { useUpkeep } from '../../src/features/launch/useUpkeep';
 import { useAlertResponses } from '../../src/features/reminders/useAlertResponses';
 import type { TabRoutes } from '../../src/store/routes';
@@ -21,6 +22,7 @@ export function Tabs() {
   // The tabs lie under every other screen, so what listens here listens for as long as the app runs.
   useUpkeep();
   useAlertResponses();
+  useOpenedFiles();
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={tabBar}>
       <Tab.Screen name="Deadlines" component={DeadlinesScreen} />

@@ -2,12 +2,15 @@ import { useCallback } from 'react';
 import { Screen, ScreenTitle } from '../../src/components/Screen';
 import { finishLaunch } from '../../src/features/launch/launch';
 import { DeadlineList } from '../../src/features/list/DeadlineList';
+import { MoneyPill } from '../../src/features/money/MoneyPill';
 import { ReminderNotice } from '../../src/features/reminders/ReminderNotice';
 import { useServices } from '../../src/store/services';
 
 const title = (
   <>
-    <ScreenTitle title="Deadlines" />
+    <ScreenTitle title="Deadlines">
+      <MoneyPill />
+    </ScreenTitle>
     <ReminderNotice />
   </>
 );

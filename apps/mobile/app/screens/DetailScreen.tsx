@@ -12,6 +12,8 @@ import { Facts } from '../../src/features/detail/Facts';
 import { MainActions } from '../../src/features/detail/MainActions';
 import { MoreButton } from '../../src/features/detail/MoreButton';
 import { PairRow } from '../../src/features/detail/PairRow';
+import { ConfirmationOffer } from '../../src/features/proof/ConfirmationOffer';
+import { ProofSection } from '../../src/features/proof/ProofSection';
 import { ReminderNotice } from '../../src/features/reminders/ReminderNotice';
 import type { ScreenProps } from '../../src/store/routes';
 import { useQuery } from '../../src/store/useQuery';
@@ -60,8 +62,10 @@ export function DetailScreen({ route, navigation }: ScreenProps<'Detail'>) {
       <ScreenBody key={item.id}>
         <DeadlineCard item={item} />
         {item.status === 'active' && <ReminderNotice />}
+        <ConfirmationOffer item={item} />
         <MainActions item={item} />
         <Facts {...detail} />
+        <ProofSection item={item} />
         <PairRow item={item} />
         {item.notes !== '' && (
           <Section title="Notes">

@@ -3,6 +3,7 @@ import { Screen, ScreenBody, ScreenTitle } from '../../src/components/Screen';
 import { Section } from '../../src/components/Section';
 import { readBytesStored } from '../../src/db/attachments';
 import { readSettings } from '../../src/db/settings';
+import { BackUpRow, ImportBundleRow, RestoreRow } from '../../src/features/transfer/rows';
 import { AboutRows } from '../../src/features/settings/AboutRows';
 import { DeleteAllRow } from '../../src/features/settings/DeleteAllRow';
 import { ReminderSettings } from '../../src/features/settings/ReminderSettings';
@@ -21,6 +22,9 @@ export function SettingsScreen() {
         <ReminderSettings preferences={settings} />
         <Section title="Your data">
           <RowGroup>
+            <ImportBundleRow />
+            <BackUpRow />
+            <RestoreRow />
             <Row icon="folder-outline" label="Storage used" value={format.bytes(bytesStored)} />
           </RowGroup>
         </Section>

@@ -1,4 +1,5 @@
 import type { ItemType } from '@betimes/shared/item/kinds';
+import type { MoneySelection } from '@betimes/shared/spending/selection';
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
@@ -22,6 +23,11 @@ export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Detail: { itemId: string };
   Editor: EditorTask;
+  Viewer: { itemId: string; attachmentId: string };
+  /** A bundle or a backup. The file is a temporary copy, which the screen deletes. */
+  ImportArchive: { path: string };
+  Money: undefined;
+  MoneyItems: MoneySelection;
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

@@ -3,6 +3,7 @@ import { IconButton } from '../../components/Button';
 import { showMenu, type MenuAction } from '../../components/overlays/dialogs';
 import { useRouter } from '../../store/routes';
 import { useServices } from '../../store/services';
+import { offerBundle } from '../transfer/actions';
 import { confirmAndDelete, perform } from '../deadlines/actions';
 import { archive, markDone } from '../deadlines/changes';
 
@@ -26,6 +27,11 @@ export function MoreButton({ item }: { item: Item }) {
         icon: 'copy-outline',
         label: 'Duplicate',
         onPress: () => router.navigate('Editor', { task: 'duplicate', itemId: item.id }),
+      },
+      {
+        icon: 'share-outline',
+        label: 'Share bundle',
+        onPress: () => offerBundle(services, item.id),
       },
       {
         icon: 'trash-outline',

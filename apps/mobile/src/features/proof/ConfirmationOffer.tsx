@@ -1,0 +1,3 @@
+import type { Item } from '@betimes/shared/schemas/item';
+
+export const ConfirmationOffer: (props: { item: Item }) => null = () => null;

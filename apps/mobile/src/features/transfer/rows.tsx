@@ -1,0 +1,3 @@
+export const ImportBundleRow = () => null;
+export const BackUpRow = () => null;
+export const RestoreRow = () => null;
