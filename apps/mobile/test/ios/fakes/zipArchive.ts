@@ -1,0 +1,34 @@
+import type { UnzipOptions, ZipProgressEvent } from 'react-native-zip-archive';
+import type { ZipLibrary } from '../../../src/device/ios/zip';
+import { nodeZip } from '../../support/nodeZip';
+import type { Container } from './container';
+import { failingAs, rejection } from './rejection';
+
+/** react-native-zip-archive, on real archives. Every subscriber hears every job's progress. */
+export function fakeZipArchive({ temporary }: Container): ZipLibrary {
+  const subscribers = new Set<(event: ZipProgressEvent) => void>();
+  const report = (progress: number) =>
+    subscribers.forEach((tell) => tell({ progress, filePath: '' }));
+  const listContents = (archive: string) =>
+    failingAs('ERR_FILE_NOT_FOUND', () => nodeZip.list(archive));
+
+  return {
+    listContents,
+    async zip(folder: string | string[], target: string) {
+      await failingAs('ERR_ZIP', () => nodeZip.pack(String(folder), target, report));
+      return target;
+    },
+    async unzip(archive: string, folder: string, options?: UnzipOptions | string | string[]) {
+      const all = (await listContents(archive)).map(({ path }) => path);
+      const entries = (options as UnzipOptions | undefined)?.entries ?? all;
+      if (entries.length === 0) throw rejection('ERR_INVALID_ARGS');
+      if (folder.startsWith(temporary)) throw rejection('ERR_UNSAFE_PATH');
+      await failingAs('ERR_UNZIP', () => nodeZip.unpack(archive, folder, entries, report));
+      return folder;
+    },
+    subscribe(subscriber) {
+      subscribers.add(subscriber);
+      return { remove: () => void subscribers.delete(subscriber) };
+    },
+  };
+}
