@@ -3,7 +3,7 @@ import type { Facts } from './facts';
 import type { Span } from './passage';
 import type { PeriodMention } from './periods';
 import type { Price } from './prices';
-import { isPitched } from './topic';
+import { isAside, isPitched } from './stance';
 
 /** The price that a trial or a renewal will charge. `deadline` is the words that gave its date. */
 export function chooseCharge(
@@ -23,6 +23,7 @@ export function chooseCharge(
       const time = passage.before(price, ['later', 'earlier'], reach(7));
       return weigh(
         [true, 3 * closeness(passage.steps(price, deadline))],
+        [index === 0, charged.length === 1 ? 2 : 0.5],
         [periods.some((period) => passage.steps(price, period) <= 3), 2],
         [
           passage.before(price, ['charge', 'renew', 'paid'], reach(8)) ??
@@ -39,14 +40,19 @@ export function chooseCharge(
           -3,
         ],
         [passage.after(price, ['perk'], 1), -6],
-        [isPitched(passage, price) || passage.before(price, ['elsewhere'], reach(6)), -2],
+        [
+          isPitched(passage, price) || passage.before(price, ['elsewhere'], reach(6)),
+          isAside(passage, price) ? -4 : -2,
+        ],
         [
           isTrial &&
             (/today\W{1,6}$/i.test(leadUp) ||
               /^ (?:today|trial|for (?:the|your) first)/i.test(sequel)) &&
-            !time,
+            !time &&
+            !passage.before(price, ['charge'], reach(10)),
           -3,
         ],
+        [isTrial && /today\b.{0,12}$/i.test(leadUp), -2],
         // A yearly price is often shown by the month too.
         [
           [previous, next].some(
@@ -62,8 +68,8 @@ export function chooseCharge(
 
 /** How often the price is charged: the period nearest to it, or else the plan's own length. */
 export function choosePeriod(
-  { passage, periods, lengths }: Facts,
-  price: Span,
+  { passage, periods, lengths, prices }: Facts,
+  price: Price | Span,
   isTrial: boolean,
 ): PeriodMention | undefined {
   const terms = lengths.filter(
@@ -75,7 +81,8 @@ export function choosePeriod(
         3,
       ) &&
       !/\b(?:within|after|last|first)\s$/i.test(passage.leadUp(term)) &&
-      ((term.first > price.last && passage.steps(price, term) <= 3) ||
+      ((term.first > price.last &&
+        passage.steps(price, term) <= (/for $/.test(passage.leadUp(term)) ? 8 : 3)) ||
         (!isTrial && passage.near(term, ['subscription', 'renew', 'plan'], 8))),
   );
   return best<PeriodMention>(
@@ -85,7 +92,19 @@ export function choosePeriod(
         [true, closeness(passage.steps(price, period))],
         [period.first > price.last && passage.steps(price, period) <= 2, 0.5],
         [index < periods.length, 0.2],
-        [isPitched(passage, period) || passage.before(period, ['elsewhere'], 6), -0.6],
+        // A period that follows a different price belongs to that one.
+        [
+          prices.some(
+            (other) =>
+              other.last + 1 === period.first && 'amount' in price && other.amount !== price.amount,
+          ),
+          -0.6,
+        ],
+        [
+          (isPitched(passage, period) && passage.steps(price, period) > 2) ||
+            passage.before(period, ['elsewhere'], 6),
+          -0.6,
+        ],
       ),
     0,
   );

@@ -31,19 +31,31 @@ const LABELS: Cue[] = [
 export const isLabelled = ({ label }: LabelledDate, ...cues: Cue[]): boolean =>
   label?.meanings.some((cue) => cues.includes(cue)) ?? false;
 
-/** A label comes before its date, unless only the rest of the line has one: "On May 3 we'll bill you". */
-function labelOf(passage: Passage, date: DateMention) {
+/** "Until" and "from" govern only what follows closely, with room for a time of day. */
+const PREPOSITION_REACH = 6;
+
+/** A label comes before its date, unless only the rest of the line has one: "On May 3 we bill you". */
+function labelOf(passage: Passage, date: DateMention, today: IsoDate) {
+  // Nothing was bought on a day that is still to come.
+  const cues = LABELS.filter((cue) => cue !== 'bought' || date.pastDate <= today);
+  const isPreposition = (cue: Sighting) =>
+    cue.meanings.includes('until') || passage.word(cue.first).lower === 'from';
   const isOnLine = (cue?: Sighting) =>
     cue && passage.word(cue.first).line === passage.word(date.first).line;
-  const before = passage.before(date, LABELS, 16);
-  const after = passage.after(date, LABELS, 8);
-  if (after?.steps === 1 && /^(?:left|remain|to go)/i.test(passage.textOf(after))) return after;
-  return isOnLine(after) && !isOnLine(before) && (before?.steps ?? Infinity) > 2 ? after : before;
+  const verbs = cues.filter((cue) => cue !== 'until' && cue !== 'starts');
+  const nearest = passage.before(date, cues, 16);
+  const isAdrift =
+    nearest && isPreposition(nearest) && isOnLine(nearest) && nearest.steps > PREPOSITION_REACH;
+  const before = isAdrift ? passage.before(date, verbs, 16) : nearest;
+  const after = passage.after(date, cues, 8);
+  if (!after || !isOnLine(after) || isPreposition(after)) return before;
+  const isCountdown = after.steps === 1 && /^(?:left|remain|to go)/i.test(passage.textOf(after));
+  return isCountdown || (!isOnLine(before) && (before?.steps ?? Infinity) > 2) ? after : before;
 }
 
 function isRange(passage: Passage, from?: DateMention, to?: DateMention) {
   if (!from?.isPrinted || !to?.isPrinted || to.first - from.last > 2) return false;
-  const between = passage.text.slice(passage.word(from.last).end, passage.word(to.first).start);
+  const between = passage.between(from.last, to.first);
   return /^\s*(?:-|to|through|thru|until|till)\s*$/i.test(between) && from.pastDate < to.date;
 }
 
@@ -83,9 +95,7 @@ export function findDates(
         overlap(day, date) ||
         (date.first > day.last &&
           date.first - day.last <= 2 &&
-          /^[ ,(.-]*(?:on |the )?$/i.test(
-            passage.text.slice(passage.word(day.last).end, passage.word(date.first).start),
-          )),
+          /^[\s,(.-]*(?:(?:on|the)\s)?$/i.test(passage.between(day.last, date.first))),
     );
     if (twin) twin.first = Math.min(twin.first, day.first);
     return !twin;
@@ -94,7 +104,7 @@ export function findDates(
     .sort((a, b) => a.first - b.first)
     .map((date, index, all): LabelledDate => ({
       ...date,
-      label: labelOf(passage, date),
+      label: labelOf(passage, date, today),
       rangeStart: isRange(passage, all[index - 1], date) ? all[index - 1]?.pastDate : undefined,
       opensRange: isRange(passage, date, all[index + 1]),
     }));

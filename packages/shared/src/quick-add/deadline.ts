@@ -1,11 +1,12 @@
 import { addLength, isIsoDate, type Length } from '../calendar';
 import type { ItemType } from '../item/kinds';
 import { best } from './best';
-import { dateCandidate, lengthCandidate, type Candidate } from './candidates';
+import { DOUBTFUL, type Candidate } from './candidate';
 import { choosePeriod } from './charge';
+import { dateCandidate } from './dateCandidate';
 import type { Facts } from './facts';
+import { lengthCandidate } from './lengthCandidate';
 import { statedStart } from './start';
-import { hasLiveTrial } from './topic';
 
 export interface Deadline {
   type: ItemType;
@@ -15,8 +16,6 @@ export interface Deadline {
   charge?: Candidate | undefined;
 }
 
-/** A candidate must score more than this, since a wrong date is worse than none. */
-const DOUBTFUL = 3;
 const MOST_MISSED_CHARGES = 60;
 
 /** A receipt for something that recurs implies the next charge, though it prints no date for it. */
@@ -41,6 +40,7 @@ function impliedRenewal(facts: Facts): Candidate | undefined {
         topic: 'charge',
         score: DOUBTFUL,
         source: 'period',
+        cue: passage.near(period, ['subscription', 'renew', 'plan'], 4),
         start,
       };
   }
@@ -61,30 +61,29 @@ function credibleCandidates(facts: Facts): Candidate[] {
     })
     .filter(({ score }) => score > DOUBTFUL);
   // A date that the text states, even one that has passed, outranks a date counted from a length.
-  const stated = credible.filter(({ source, date }) => source !== 'length' && date !== facts.today);
+  const stated = credible.filter(({ isStated, date }) => isStated && date !== facts.today);
   return credible.filter(
     (one) =>
       one.date >= facts.today &&
       (one.source !== 'length' ||
         !stated.some(
           ({ topic, score, date }) =>
-            topic === one.topic && score > one.score - 1 && date > (one.start ?? ''),
+            topic === one.topic &&
+            score > one.score - (one.start ? 1.5 : 2.5) &&
+            date > (one.start ?? ''),
         )),
   );
 }
 
 export function chooseDeadline(facts: Facts): Deadline | null {
-  const { passage } = facts;
-  const isCancelled = passage
-    .all('cancelled')
-    .some((span) => !/\b(?:if|unless|until|once|when)\b[^.]*$/i.test(passage.leadUp(span)));
+  const { passage, isCancelled, hasLiveTrial } = facts;
   const candidates = credibleCandidates(facts).filter(
     ({ topic, date }) => isIsoDate(date) && !(isCancelled && topic === 'charge'),
   );
   const strongest = (among: Candidate[]) => best(among, ({ score }) => score);
   const winner = strongest(candidates);
   if (!winner) {
-    const implied = isCancelled || hasLiveTrial(facts) ? undefined : impliedRenewal(facts);
+    const implied = isCancelled || hasLiveTrial ? undefined : impliedRenewal(facts);
     return implied && isIsoDate(implied.date)
       ? { type: 'renewal', stated: implied, charge: implied }
       : null;
@@ -96,7 +95,9 @@ export function chooseDeadline(facts: Facts): Deadline | null {
   const charge = strongest(
     charges.filter(({ source, date }) => source !== 'cancel-by' && date >= (cancelBy?.date ?? '')),
   );
-  return winner.source === 'length' || hasLiveTrial(facts)
+  // "Cancel by Friday", with nothing that recurs, is how people note a trial.
+  const isBareCancel = !charge && passage.count('subscription', 'renew') === 0;
+  return winner.source === 'length' || isBareCancel || hasLiveTrial
     ? { type: 'trial', stated: cancelBy ?? winner, cancelBy, charge }
     : { type: 'renewal', stated: charge ?? winner, cancelBy, charge };
 }

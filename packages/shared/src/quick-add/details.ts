@@ -3,7 +3,8 @@ import { LIMITS } from '../limits';
 import { hostOf, withScheme } from '../link';
 import { shorten } from '../text';
 import { best, weigh } from './best';
-import type { Passage, Span } from './passage';
+import type { Candidate } from './candidate';
+import { overlap, type Passage, type Span } from './passage';
 
 const CANCEL_PAGE = /cancel|manage|subscription|billing|account|membership|renew|settings/i;
 const PAGE_WORDS: Record<ItemType, RegExp> = {
@@ -50,39 +51,27 @@ export function findReference(
 ): string | null {
   const references = passage
     .matches(REFERENCE)
-    .filter(({ last }) => !taken.some((span) => span.first <= last && last <= span.last));
+    .filter(
+      (found) => !/^[a-z]+\n/i.test(found.match[0]) && !taken.some((span) => overlap(span, found)),
+    );
   const chosen = best(references, ({ match: [, label = ''] }) =>
     weigh([type === 'warranty' && /serial|s\/n|imei/i.test(label), 2], [/order/i.test(label), 1]),
   );
   return chosen?.match[2] ?? null;
 }
 
-const QUOTE = { stepsBefore: 9, stepsAfter: 4, characters: 120 };
+const QUOTE = { cueSteps: 14, leadWords: 7, characters: 120 };
 
-/** The words that gave the deadline, with enough of their sentence to be recognized. */
-export function quoteAround(passage: Passage, span: Span): string {
-  const reaches = (index: number, from: number, steps: number) =>
-    passage.word(index).sentence === passage.word(from).sentence &&
-    Math.abs(passage.word(index).place - passage.word(from).place) <= steps;
-  let { first, last } = span;
-  // A label on the line above is quoted only if the date has none on its own line.
-  while (
-    reaches(first - 1, span.first, QUOTE.stepsBefore) &&
-    (first === span.first ||
-      passage.steps({ first: first - 1, last: first - 1 }, { first, last }) <= 2)
-  )
-    first--;
-  while (reaches(last + 1, span.last, QUOTE.stepsAfter) && passage.word(last + 1).joined) last++;
-  // Words after it are worth quoting only as far as they name the deadline.
-  while (
-    last > span.last &&
-    !passage
-      .cuesAt(last)
-      .some((cue) =>
-        ['trial', 'free', 'return', 'warranty', 'ends', 'delivery', 'bought'].includes(cue),
-      )
-  )
-    last--;
-  const symbol = /[$£€₹]$/.exec(passage.leadUp({ first, last }))?.[0] ?? '';
-  return shorten(symbol + passage.textOf({ first, last }).replace(/\s+/g, ' '), QUOTE.characters);
+/** The words that gave the deadline: its date or length, its cue, and the start of their clause. */
+export function quoteOf(passage: Passage, { cue, ...span }: Candidate): string {
+  const evidence = cue && passage.steps(cue, span) <= QUOTE.cueSteps ? cue : span;
+  const earliest = Math.min(span.first, evidence.first);
+  let opening = earliest;
+  while (opening > 0 && passage.word(opening).joined) opening--;
+  const quoted = {
+    first: earliest - opening <= QUOTE.leadWords ? opening : earliest,
+    last: Math.max(span.last, evidence.last),
+  };
+  const symbol = /[$£€₹]$/.exec(passage.leadUp(quoted))?.[0] ?? '';
+  return shorten(symbol + passage.textOf(quoted).replace(/\s+/g, ' '), QUOTE.characters);
 }

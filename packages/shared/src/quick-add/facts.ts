@@ -4,6 +4,7 @@ import { findLengths } from './lengths';
 import { Passage } from './passage';
 import { findPeriods } from './periods';
 import { findPrices } from './prices';
+import { findStance, isAside } from './stance';
 import { tidy } from './tidy';
 
 /** What the phone knows when it reads a text. */
@@ -22,5 +23,18 @@ export function findFacts(text: string, { today, locale, currency }: TextContext
   const { dates, written } = findDates(passage, lengths, today, locale);
   const prices = findPrices(passage, [...dates, ...lengths], currency);
   const periods = findPeriods(passage, lengths, prices);
-  return { passage, today, written, lengths, dates, prices, periods };
+  const hasRecurringPrice = prices.some(
+    (price) =>
+      !isAside(passage, price) && periods.some((period) => passage.steps(price, period) <= 2),
+  );
+  return {
+    passage,
+    today,
+    written,
+    lengths,
+    dates,
+    prices,
+    periods,
+    ...findStance(passage, lengths, hasRecurringPrice),
+  };
 }

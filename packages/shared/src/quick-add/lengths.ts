@@ -45,17 +45,21 @@ export const UNIT_WORDS = new Map<string, Length>(
   ),
 );
 
+const LONGEST: Record<Unit, number> = { days: 4000, weeks: 520, months: 600, years: 50 };
+
 const USES: [use: Use, side: 'leadUp' | 'sequel', pattern: RegExp][] = [
   ['notice', 'sequel', /^'?\s(?:before|prior|ahead|early|in advance|(?:\w+ )?notice)/i],
   ['notice', 'leadUp', /notice(?: period)?(?: of| is|:)?\s+$/i],
   ['wait', 'leadUp', /(?:^|\s)\d\d? ?(?:-|to) ?$/],
+  ['wait', 'sequel', /^ (?:(?:a|per) (?:day|week|year)|old|fitness|support|delivery|shipping)/i],
   ['ago', 'sequel', /^ ago/i],
   ['ahead', 'sequel', /^\s(?:left|remain|to go|away|from now)/i],
   ['ahead', 'leadUp', /\b(?:in(?: just| only| about)?|left:|remaining:)\s+$/i],
   ['period', 'leadUp', /(?:\b(?:every|each|per)\s|\/ ?)$/i],
 ];
 
-const numberIn = (word: string) => (/^\d{1,4}$/.test(word) ? Number(word) : NUMBERS.get(word));
+const numberIn = (word: string) =>
+  /^\d{1,4}(?:\.5)?$/.test(word) ? Number(word) : NUMBERS.get(word);
 
 /** The number that ends at this word: "14", "twenty-one", "fourteen (14)" or "a". */
 function countEndingAt(passage: Passage, last: number) {
@@ -81,7 +85,7 @@ function purposeOf(passage: Passage, span: Span): Use {
   )
     return 'period';
   if (use !== 'notice' && /business|working/i.test(words)) return 'wait';
-  return use ?? 'term';
+  return use ?? (/ more /i.test(words) ? 'ahead' : 'term');
 }
 
 /** Every stretch of time in the text: "30-day", "two weeks", "48 hours", "1yr". */
@@ -98,12 +102,16 @@ export function findLengths(passage: Passage): LengthMention[] {
         ? between === '' && unitWord.text === unitWord.lower
         : /^\)?[\s-]{0,3}$/.test(between);
     if (!number?.count || !fits) return [];
-    const count = number.count * size.count;
-    if (count < 1) return [];
+    const isPartYear = size.unit === 'years' && !Number.isInteger(number.count);
+    const [count, unit] = isPartYear
+      ? [number.count * 12, 'months' as const]
+      : [number.count * size.count, size.unit];
+    if (count < 1 || count > LONGEST[unit] || (unit !== 'days' && !Number.isInteger(count)))
+      return [];
     const span = { first: number.first, last };
     return {
       ...span,
-      length: { count: Math.ceil(count), unit: size.unit },
+      length: { count: Math.ceil(count), unit },
       use: purposeOf(passage, span),
     };
   });

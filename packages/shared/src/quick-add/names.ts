@@ -1,140 +1,118 @@
-import { CURRENCY_CODES } from '../currencies';
-import { capitalised } from '../words';
 import { best, weigh } from './best';
 import type { Facts } from './facts';
-import { COMMON_WORDS, NAME_VOCABULARY } from './nameVocabulary';
-import { overlap, type Passage, type Span } from './passage';
-import { phraseFinder } from './phrases';
-import { runsOf, typedName } from './typedName';
+import { findNameRuns, MOST_NAME_WORDS, type NameRun } from './nameRuns';
+import type { Passage } from './passage';
+import { dearestItem, labelledProduct } from './product';
+import { isAside } from './stance';
+import { typedName } from './typedName';
 
-type Marker = keyof typeof NAME_VOCABULARY;
+export interface Names {
+  title: string | null;
+  merchant: string | null;
+}
 
-/** A sender names itself early. */
-const MOST_WORDS = 500;
-const findMarkers = phraseFinder(NAME_VOCABULARY);
+/** Signs that capitalized words name a person or a payment handler, or merely open a sentence. */
+function doubts(passage: Passage, isPurchase: boolean) {
+  const spellings = new Set(passage.words.slice(0, MOST_NAME_WORDS).map(({ text }) => text));
+  return (run: NameRun) => {
+    const isOneWord = run.first === run.last;
+    const cues = passage.cuesAt(run.first);
+    const opensSentence = !passage.word(run.first).joined && /^[ ,-]/.test(passage.sequel(run));
+    return weigh(
+      [isOneWord && opensSentence && run.after.length === 0, -1.7],
+      [
+        !cues.includes('service') && (spellings.has(run.head) || cues.length > 0),
+        isOneWord ? -3 : -1,
+      ],
+      // "Welcome aboard, Sam!"
+      [isOneWord && /, $/.test(passage.leadUp(run)) && /^[.!\n]/.test(passage.sequel(run)), -3],
+      [isOneWord && /^ (?:here )?(?:from|at) [A-Z]/.test(passage.sequel(run)) && !isPurchase, -4],
+      [run.first > 0 && passage.sequel(run).startsWith(':') && run.before.length === 0, -2],
+      [run.name.endsWith("'s") && run.first > 0 && passage.word(run.last + 1).joined, -1],
+      [run.name.length < 2 || isAside(passage, run), -4],
+      [run.before.includes('greets') || /(?:^|\n)To: $/.test(passage.leadUp(run)), -6],
+      [/\bbank\b/i.test(run.name), -5],
+      [
+        !isPurchase && /^(?:Apple|Google)(?: (?:Distribution|Canada|Services).*)?$/i.test(run.name),
+        -9,
+      ],
+    );
+  };
+}
 
-/** A till prints in capitals, which would shout in a list. Initials such as "JB" stay. */
-function written(passage: Passage, span: Span): string {
-  const name = passage.textOf(span) + (passage.sequel(span).startsWith('+') ? '+' : '');
-  if (/[a-z]/.test(name) || name.length <= 4) return name;
-  return name.replace(/[A-Z']{3,}/g, (word) =>
-    /[AEIOUY]/.test(word) ? capitalised(word.toLowerCase()) : word,
+/** Signs that a name is the sender's. */
+function senderSigns(passage: Passage, runs: NameRun[]) {
+  const hosts = passage.words
+    .slice(0, MOST_NAME_WORDS)
+    .filter(({ lower }) => lower.includes('.'))
+    .map(({ lower }) => lower.replace(/^[^@]*@|^https?:..|\/.*/g, ''))
+    .join(' ');
+  const mentions = new Map<string, number>();
+  for (const { head } of runs) mentions.set(head, (mentions.get(head) ?? 0) + 1);
+  return (run: NameRun) => {
+    const [leadUp, sequel] = [passage.leadUp(run), passage.sequel(run)];
+    const isHeading = /^\+?(?:[:\]\n]| [#*-])/.test(sequel) || !/[a-z]/.test(passage.textOf(run));
+    return weigh(
+      [true, 1 / (1 + run.first / 20)],
+      [true, Math.min(2, (mentions.get(run.head) ?? 1) - 1)],
+      [run.before.includes('leads'), 3],
+      [run.before.includes('hints'), 1],
+      [run.after.includes('follows'), 1.5],
+      [run.after.includes('company') || /©[\d\s-]*$/.test(leadUp), 1.5],
+      [/(?:^|\n)From: "?$/.test(leadUp), 3],
+      [run.first === 0 || /^The $/i.test(leadUp), isHeading ? 3.5 : 0.5],
+      [run.last > run.first, 0.5],
+      [/(?:[.!] ?-|\n-?) ?$/.test(leadUp) && sequel.length < 3, 2.5],
+      [run.head.length > 2 && hosts.includes(run.head.replace("'", '')), 2.5],
+      [/^[A-Z][a-z]+[A-Z]/.test(run.name), 0.8],
+      [passage.cuesAt(run.first).includes('service'), 2.5],
+    );
+  };
+}
+
+/** Signs that a name is the thing that was bought or joined. */
+function thingSigns(passage: Passage, run: NameRun, isPurchase: boolean) {
+  const leadUp = passage.leadUp(run);
+  return weigh(
+    [/\b(?:your(?: new)?|free|trial of|subscription to) $/i.test(leadUp) && run.first < 50, 2],
+    [/(?:^|\n)(?:App|App Store|Subscription|Service|Item\s+Price):?\s+$/i.test(leadUp), 4],
+    [
+      isPurchase &&
+        /(?:\n|the )$/.test(leadUp) &&
+        run.last > run.first &&
+        run.first < 25 &&
+        passage.count('total') === 0,
+      1.5,
+    ],
   );
 }
 
-/** The service or shop, and the product if the text labels one. */
-export function findNames(
-  facts: Facts,
-  isPurchase: boolean,
-): { title: string | null; merchant: string | null } {
-  const { passage, dates, periods } = facts;
-  if (passage.isTerse && !/\byour?\b/i.test(passage.text)) return typedName(facts);
+/** What to call the item, and who sells it. */
+export function findNames(facts: Facts, isPurchase: boolean): Names {
+  const { passage } = facts;
+  const isAddressed = () =>
+    /\b(?:your?|we|hey|hi|will|they|it)\b/i.test(passage.text) && /[A-Z]/.test(passage.text);
+  if (passage.isTerse && !isAddressed()) return typedName(facts);
 
-  const words = passage.words.slice(0, MOST_WORDS);
-  const markers: (readonly Marker[])[] = new Array(words.length).fill([]);
-  for (const { first, last, meanings } of findMarkers(words))
-    markers.fill(meanings, first, last + 1);
-  const marks = (index: number, marker: Marker) => markers[index]?.includes(marker);
-  const taken = [...dates, ...periods];
-  const isNameWord = (index: number) => {
-    const { text, lower } = passage.word(index);
-    const span = { first: index, last: index };
-    if (
-      text === lower ||
-      /[@/]/.test(text) ||
-      COMMON_WORDS.has(lower) ||
-      CURRENCY_CODES.includes(text) ||
-      lower === 'rs'
-    )
-      return false;
-    if (
-      marks(index, 'handler') ||
-      marks(index, 'company') ||
-      (/^-?\d/.test(passage.sequel(span)) && text.length > 1) ||
-      /\d$/.test(passage.leadUp(span))
-    )
-      return false;
-    const isPlain =
-      passage.cuesAt(index).every((cue) => ['elsewhere', 'nothing'].includes(cue)) ||
-      /^(?:premium|pass|insurance)$/.test(lower);
-    return isPlain && !taken.some((other) => overlap(span, other));
-  };
-  const runs = runsOf(words.length, isNameWord, (index) =>
-    /^(?:\+? | ?& ?|-)$/.test(
-      passage.text.slice(passage.word(index - 1).end, passage.word(index).start),
-    ),
-  );
-  const addresses = words
-    .filter(({ lower }) => /[a-z]\.[a-z]/.test(lower))
-    .map(({ lower }) => lower.replace(/^.*@|^https?:..|\/.*/g, ''))
-    .join(' ');
-  const plainWords = new Set(words.map(({ text }) => text));
-  const headOf = (run: Span) => passage.word(run.first).lower;
-
-  const score = (run: Span) => {
-    const [name, leadUp, sequel, head] = [
-      passage.textOf(run),
-      passage.leadUp(run),
-      passage.sequel(run),
-      passage.word(run.first),
-    ];
-    const opensLine = passage.word(run.first - 1).line !== head.line;
-    return weigh(
-      [true, 1 / (1 + run.first / 20)],
-      [true, Math.min(2, runs.filter((other) => headOf(other) === head.lower).length - 1)],
-      [marks(run.first - 1, 'leads'), 3],
-      [marks(run.first - 1, 'hints') && head.joined, 1],
-      [marks(run.last + 1, 'follows') && passage.word(run.last + 1).joined, 1.5],
-      [marks(run.last + 1, 'company') || /©[\d\s-]*$/.test(leadUp), 1.5],
-      [/(?:^|\n)From: "?$/.test(leadUp), 3],
-      [/(?:^|\n)App:?\s+$/.test(leadUp), 3],
-      [
-        run.first === 0,
-        /^\+?(?:[:\]\n]| [#*-]|$)/.test(sequel) || name === name.toUpperCase() ? 3.5 : 1.5,
-      ],
-      [/[.!] ?- ?$|\n- ?$/.test(leadUp) && sequel.length < 3, 1.5],
-      [head.lower.length > 2 && addresses.includes(head.lower.replace("'", '')), 2.5],
-      [/[a-z][A-Z]/.test(name), 1],
-      [
-        run.first === run.last &&
-          !head.joined &&
-          run.first > 0 &&
-          !(opensLine && /^(?:\n|$)/.test(sequel)),
-        -1,
-      ],
-      [
-        plainWords.has(head.lower) || passage.cuesAt(run.first).length > 0,
-        run.first === run.last ? -3 : -1,
-      ],
-      [name.length < 2, -4],
-      [(marks(run.first - 1, 'greets') && !opensLine) || /(?:^|\n)To: $/.test(leadUp), -6],
-      [/\bbank\b/i.test(name), -5],
-      [!isPurchase && /^(?:Apple|Google)(?: Distribution.*)?$/i.test(name), -7],
-    );
-  };
-  const name = best(runs, score, 0);
-  if (!name) return { title: null, merchant: null };
+  const runs = findNameRuns(facts);
+  const [doubt, senderSign] = [doubts(passage, isPurchase), senderSigns(passage, runs)];
+  const sender = best(runs, (run) => senderSign(run) + doubt(run), -1);
+  const others = runs.filter(({ head }) => head !== sender?.head);
+  const thing =
+    (isPurchase ? (labelledProduct(passage) ?? dearestItem(facts)) : undefined) ??
+    best(others, (run) => thingSigns(passage, run, isPurchase) + doubt(run), 1)?.name;
+  if (!sender)
+    return thing || /[A-Z]|\n/.test(passage.text.slice(1))
+      ? { title: thing ?? null, merchant: null }
+      : typedName(facts);
 
   // "Pixel" and "Pixel Studio" are one name: the shorter is the merchant, the longer the plan.
-  const seller = written(passage, name);
-  const variants = runs
-    .filter((run) => headOf(run) === headOf(name))
-    .map((run) => written(passage, run));
-  const merchant =
-    best(
-      variants.filter((variant) => seller.startsWith(variant)),
-      ({ length }) => -length,
-    ) ?? seller;
-  const product = isPurchase
-    ? runs.find(
-        (run) => marks(run.first - 1, 'product') && /(?::\s+| {2})$/.test(passage.leadUp(run)),
-      )
-    : undefined;
-  const title = product
-    ? (/^.{1,60}?(?= {2}|\n|[,(|$£€₹]|\. | \w+:|$)/
-        .exec(passage.text.slice(passage.word(product.first).start))?.[0]
-        .trim() ?? seller)
-    : (variants.find((variant) => variant.length > seller.length && variant.startsWith(seller)) ??
-      seller);
-  return { title, merchant: title === merchant ? null : merchant };
+  const names = runs.map(({ name }) => name);
+  const merchant = names.find((name) => sender.name.startsWith(`${name} `)) ?? sender.name;
+  const plan = names.find((name) => name.startsWith(`${merchant} `));
+  if (thing) return { title: thing, merchant: thing === sender.name ? null : sender.name };
+  if (plan) return { title: plan, merchant };
+  return isPurchase
+    ? { title: `${merchant} purchase`, merchant }
+    : { title: merchant, merchant: null };
 }

@@ -26,6 +26,8 @@ const NO_WORD: Word = {
 
 const findCues = phraseFinder(VOCABULARY);
 
+export const wordAt = (index: number): Span => ({ first: index, last: index });
+
 export const overlap = (a: Span, b: Span): boolean => a.first <= b.last && b.first <= a.last;
 
 /** A text as words, which answers what is said near any of them. */
@@ -68,6 +70,11 @@ export class Passage {
 
   textOf({ first, last }: Span): string {
     return this.text.slice(this.word(first).start, this.word(last).end);
+  }
+
+  /** What stands between two words. */
+  between(first: number, second: number): string {
+    return this.text.slice(this.word(first).end, this.word(second).start);
   }
 
   /** The few characters that lead up to a span. */
@@ -133,6 +140,11 @@ export class Passage {
     return this.after(span, cues, before?.steps ?? reach) ?? before;
   }
 
+  /** Like `near`, but it looks into the sentences on either side. */
+  nextDoor(span: Span, cues: readonly Cue[], reach: number): Sighting | undefined {
+    return this.look(span.first, -1, cues, reach, 1) ?? this.look(span.last, 1, cues, reach, 1);
+  }
+
   private countWhile(holds: (word: Word) => boolean): number {
     let [low, high] = [0, this.words.length];
     while (low < high) {
@@ -143,11 +155,17 @@ export class Passage {
     return low;
   }
 
-  private look(from: number, direction: 1 | -1, cues: readonly Cue[], reach: number) {
+  private look(
+    from: number,
+    direction: 1 | -1,
+    cues: readonly Cue[],
+    reach: number,
+    sentences = 0,
+  ) {
     const origin = this.word(from);
     for (let index = from + direction; ; index += direction) {
       const word = this.words[index];
-      if (word?.sentence !== origin.sentence) return undefined;
+      if (!word || (word.sentence - origin.sentence) * direction > sentences) return undefined;
       const steps = (word.place - origin.place) * direction;
       if (steps > reach) return undefined;
       const phrase = this.cueAt[index];

@@ -1,4 +1,4 @@
-import type { Length } from '../calendar';
+import { addDays, lengthBetween, type IsoDate, type Length } from '../calendar';
 import { UNIT_WORDS, type LengthMention } from './lengths';
 import type { Passage, Span } from './passage';
 
@@ -18,7 +18,7 @@ const PERIOD_WORDS = new Map(
 );
 /** What follows a price in "9.99/mo", "£30 p/m", "£30pm" and "$99 p.a.". */
 const PER_UNIT =
-  /^(?: ?[A-Z]{3})?(?: ?\/ ?(?:user|seat))?(?: ?\/ ?([a-z]+)| ?p[/.]?([mwa])| (mo|month|yr|year|wk|week))\b/i;
+  /^(?: ?[A-Z]{3})?(?: ?\/ ?(?:user|seat))?(?: ?\/ ?([a-z]+)| ?p[/.]?([mwa])| (?:for the (?:next |coming )?)?(mo|month|yr|year|wk|week|quarter))\b/i;
 
 /** Everything that says how often something is charged. */
 export function findPeriods(
@@ -42,7 +42,18 @@ export function findPeriods(
       ? { ...passage.spanOf(end, end + written.length), length }
       : [];
   });
-  return [...adverbs, ...suffixes, ...lengths.filter(({ use }) => use === 'period')]
+  const setDays = passage
+    .matches(/\b[Ee]very (?:[A-Za-z]{3,6}(day)|\d\d?(?:st|nd|rd|th)(?! [wmy]))\b/g)
+    .map(({ match, ...span }): PeriodMention => ({
+      ...span,
+      length: { count: 1, unit: match[1] ? 'weeks' : 'months' },
+    }))
+    .filter((span) => prices.some((price) => passage.steps(price, span) <= 2));
+  return [...adverbs, ...suffixes, ...setDays, ...lengths.filter(({ use }) => use === 'period')]
     .filter(({ length }) => length.unit !== 'days' || length.count > 1)
     .sort((a, b) => a.first - b.first);
 }
+
+/** The whole months or years in a range such as "Jan 7 - Feb 7" or "Jan 7 - Feb 6". */
+export const billedLength = (from: IsoDate, to: IsoDate): Length | undefined =>
+  [to, addDays(to, 1)].map((end) => lengthBetween(from, end)).find(({ unit }) => unit !== 'days');

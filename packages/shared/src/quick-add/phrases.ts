@@ -1,3 +1,5 @@
+import type { Word } from './splitWords';
+
 interface Branch<Meaning> {
   next: Map<string, Branch<Meaning>>;
   meanings: Meaning[];
@@ -30,20 +32,27 @@ export function phraseFinder<Meaning extends string>(vocabulary: Record<Meaning,
     }
   }
 
-  /** `joined` is false for a word that punctuation or a new line parts from the one before. */
-  return (words: readonly { lower: string; joined: boolean }[]): Phrase<Meaning>[] => {
+  function longestAt(words: readonly Word[], first: number) {
+    let longest: Phrase<Meaning> | undefined;
+    let branch = root.next.get(words[first]?.lower ?? '');
+    for (let last = first; branch; last++) {
+      if (branch.meanings.length > 0) longest = { first, last, meanings: branch.meanings };
+      const word = words[last + 1];
+      branch = word?.joined ? (branch.next.get(word.lower) ?? branch.next.get('*')) : undefined;
+    }
+    return longest;
+  }
+
+  return (words: readonly Word[]): Phrase<Meaning>[] => {
     const phrases: Phrase<Meaning>[] = [];
     for (let first = 0; first < words.length; first++) {
-      let longest: Phrase<Meaning> | undefined;
-      let branch = root.next.get(words[first]?.lower ?? '');
-      for (let last = first; branch; last++) {
-        if (branch.meanings.length > 0) longest = { first, last, meanings: branch.meanings };
-        const word = words[last + 1];
-        branch = word?.joined ? branch.next.get(word.lower) : undefined;
-      }
-      if (!longest) continue;
-      phrases.push(longest);
-      first = longest.last;
+      const phrase = longestAt(words, first);
+      if (!phrase) continue;
+      // In "will take it back", "will take" gives way to the longer "take it back".
+      const rival = phrase.last > first ? longestAt(words, phrase.last) : undefined;
+      if (rival && rival.last - rival.first > phrase.last - first) continue;
+      phrases.push(phrase);
+      first = phrase.last;
     }
     return phrases;
   };

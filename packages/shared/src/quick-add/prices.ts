@@ -1,12 +1,12 @@
 import { currencyOf } from '../currencies';
 import { LIMITS } from '../limits';
-import { parseDecimal } from '../money';
+import { fromCents, parseDecimal } from '../money';
 import { overlap, type Passage, type Span } from './passage';
 
 export type Price = Span & { amount: number; currency: string | null };
 
 const NUMBER = /^\d{1,9}(?:[.,]\d{2,3}){0,3}(?:[.,]\d\d?)?$/;
-const MARK_BEFORE = /(?:\b([A-Za-z]{2,3})\.? ?)?([$£€₹¥₩₱])? {0,2}$/;
+const MARK_BEFORE = /(?:\b([A-Za-z]{2,3})[.):]{0,2} ?)?([$£€₹¥₩₱])? {0,2}$/;
 const MARK_AFTER = /^ ?(?:([A-Za-z]{2,7})\b|([$£€₹])(?! ?\d))/;
 const SYMBOL_OF_NAME = new Map(
   Object.entries({
@@ -30,7 +30,10 @@ function currencyAround(passage: Passage, span: Span, phoneCurrency: string) {
   // In "May 3 EUR 20", the code belongs to the number that follows it.
   const wordAfter = /^ ?\w+\.? ?[$£€₹]?\d/.test(passage.sequel(span)) && !symbol ? '' : word;
   return (
-    named(letters + symbol) ?? named(letters) ?? named(wordAfter) ?? named(symbol || symbolAfter)
+    named(letters && letters + symbol) ??
+    named(letters) ??
+    named(wordAfter) ??
+    named(symbol || symbolAfter)
   );
 }
 
@@ -50,7 +53,9 @@ function looksLikeMoney(passage: Passage, span: Span, taken: Span[]) {
     /^(?:\/[a-z]| (?:a|per) | (?:month|year|week)ly)/i.test(sequel) ||
     /\b(?:then|for|paid|cost|costs) $/i.test(passage.leadUp(span)) ||
     (taken.some(({ last }) => last < span.first) &&
-      (/^(?:$|,)/.test(sequel) || taken.some(({ last }) => last === span.first - 1)))
+      (/^(?:$|,)/.test(sequel) ||
+        passage.cuesAt(span.first - 1).length > 0 ||
+        taken.some(({ last }) => last === span.first - 1)))
   );
 }
 
@@ -61,6 +66,15 @@ export function findPrices(passage: Passage, taken: Span[], phoneCurrency: strin
   passage.words.forEach(({ text }, index) => {
     if (text > ':' || !NUMBER.test(text) || numbers++ > MOST_NUMBERS) return;
     const span = { first: index, last: index };
+    if (/^\d\d$/.test(text) && /^p\b(?![/.][a-z])/.test(passage.sequel(span))) {
+      prices.push({
+        first: index,
+        last: index + 1,
+        amount: fromCents(Number(text)),
+        currency: 'GBP',
+      });
+      return;
+    }
     const currency = currencyAround(passage, span, phoneCurrency);
     if (!currency && !looksLikeMoney(passage, span, taken)) return;
     // Prices have two decimals at most, so three digits after a mark are thousands.

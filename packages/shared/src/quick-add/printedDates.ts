@@ -63,7 +63,13 @@ function namedStretches(passage: Passage, lengths: Span[], today: IsoDate) {
         /\d$/.test(after[0]) &&
         isNearYear(Number(after[1]), today, 5) &&
         !/^,? 20\d\d/.test(sequel.slice(after[0].length));
-      if (isYear || after[0].includes('\n') || /[a-z]/i.test(before[0].slice(1))) after = null;
+      if (
+        isYear ||
+        Number(after[1]) > 31 ||
+        after[0].includes('\n') ||
+        /[a-z]/i.test(before[0].slice(1))
+      )
+        after = null;
       else before = null;
     }
     const day = (before ?? after)?.[1];

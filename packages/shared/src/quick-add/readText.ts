@@ -1,4 +1,4 @@
-import { lengthBetween, type IsoDate, type Length } from '../calendar';
+import type { IsoDate, Length } from '../calendar';
 import { endsInCharge, type ItemType } from '../item/kinds';
 import { LIMITS } from '../limits';
 import { APP_STORE_SUBSCRIPTIONS } from '../link';
@@ -8,10 +8,11 @@ import { fitsIn, shorten } from '../text';
 import { counted } from '../words';
 import { chooseCharge, choosePeriod } from './charge';
 import { chooseDeadline, type Deadline } from './deadline';
-import { findLink, findReference, quoteAround } from './details';
+import { findLink, findReference, quoteOf } from './details';
 import { findFacts, type Facts, type TextContext } from './facts';
 import { findNames } from './names';
 import { isBilledByApple, lastDayToCancel } from './notice';
+import { billedLength } from './periods';
 import { statedStart } from './start';
 import { chooseTotal } from './total';
 
@@ -51,13 +52,14 @@ function periodFrom(length: Length | undefined): Period | null {
 function chargeTerms(facts: Facts, deadline: Deadline) {
   const { type, stated, charge = stated } = deadline;
   const price = chooseCharge(facts, charge, type === 'trial');
-  const paidRange =
-    type === 'renewal' && stated.start ? lengthBetween(stated.start, stated.date) : undefined;
+  const range = type === 'renewal' ? facts.dates.find(({ rangeStart }) => rangeStart) : undefined;
   const period = choosePeriod(facts, price ?? charge, type === 'trial')?.length;
   return {
     ...lastDayToCancel(facts, deadline),
     price,
-    period: periodFrom(period ?? (paidRange?.unit === 'days' ? undefined : paidRange)),
+    period: periodFrom(
+      period ?? (range?.rangeStart ? billedLength(range.rangeStart, range.date) : undefined),
+    ),
     link: isBilledByApple(facts) ? APP_STORE_SUBSCRIPTIONS : findLink(facts.passage, type),
   };
 }
@@ -85,7 +87,10 @@ export function readText(text: string, context: TextContext): Reading {
   const { price, ...terms } = isCharge
     ? chargeTerms(facts, deadline)
     : purchaseTerms(facts, deadline);
-  const { title, merchant } = findNames(facts, !isCharge);
+  const { title, merchant } = findNames(
+    facts,
+    deadline ? !isCharge : facts.passage.count('total') > 0,
+  );
   const start = deadline?.stated.start ?? statedStart(facts);
   return {
     ...terms,
@@ -95,8 +100,10 @@ export function readText(text: string, context: TextContext): Reading {
     startDate: start && start <= (terms.deadlineDate ?? start) ? start : null,
     statedDate: deadline?.stated.date ?? null,
     amount: price?.amount ?? null,
-    currency: price?.currency ?? null,
+    currency:
+      (price && (price.currency ?? facts.prices.find(({ currency }) => currency)?.currency)) ??
+      null,
     reference: findReference(facts.passage, type, [...facts.dates, ...facts.prices]),
-    quote: deadline && quoteAround(facts.passage, deadline.stated),
+    quote: deadline && quoteOf(facts.passage, deadline.stated),
   };
 }

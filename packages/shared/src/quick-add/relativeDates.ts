@@ -1,5 +1,6 @@
 import { addDays, addLength, addMonths, type IsoDate, type Length } from '../calendar';
 import { UNIT_WORDS, type LengthMention } from './lengths';
+import { COMMON_WORDS } from './nameVocabulary';
 import type { Passage, Span } from './passage';
 import type { DateMention } from './printedDates';
 
@@ -32,21 +33,43 @@ const mention = ({ first, last }: Span, date: IsoDate, pastDate = date): DateMen
 const moved = (from: IsoDate, { count, unit }: Length, direction: number) =>
   addLength(from, { count: count * direction, unit });
 
+/** "Sun hat", "Sunday Times" and "Black Friday" name no day. */
+function isInName(passage: Passage, span: Span) {
+  const lead = passage.word(span.first - 1).lower;
+  if (/^(?:on|this|next|last|every)$/.test(lead) || passage.before(span, ['ends', 'until'], 1))
+    return false;
+  const { lower, joined } = passage.word(span.last + 1);
+  const namesThing =
+    joined &&
+    /^[a-z]/.test(lower) &&
+    !COMMON_WORDS.has(lower) &&
+    passage.cuesAt(span.last + 1).length === 0;
+  return namesThing || /^(?:black|cyber|good|easter)$/.test(lead);
+}
+
 function weekdays(passage: Passage, from: IsoDate) {
-  return passage.where(WEEKDAYS).map((span) => {
-    const ahead = (span.value - new Date(from).getUTCDay() + 7) % 7;
-    const lead = passage.word(span.first - 1).lower;
-    if (lead === 'last') return mention(span, addDays(from, ahead - 7));
-    if (ahead === 0) return mention(span, lead === 'this' ? from : addDays(from, 7), from);
-    return mention(span, addDays(from, ahead), addDays(from, ahead - 7));
-  });
+  // "Friday the 14th" is read as the 14th.
+  return passage
+    .where(WEEKDAYS)
+    .filter(
+      (span) =>
+        !isInName(passage, span) && !/^,? (?:the )?\d\d?(?:st|nd|rd|th)/.test(passage.sequel(span)),
+    )
+    .map((span) => {
+      const ahead = (span.value - new Date(from).getUTCDay() + 7) % 7;
+      const lead = passage.word(span.first - 1).lower;
+      if (lead === 'last') return mention(span, addDays(from, ahead - 7));
+      if (ahead === 0) return mention(span, lead === 'this' ? from : addDays(from, 7), from);
+      return mention(span, addDays(from, ahead), addDays(from, ahead - 7));
+    });
 }
 
 function daysOfMonth(passage: Passage, from: IsoDate) {
   return passage.matches(DAY_OF_MONTH).flatMap((span) => {
     const sequel = passage.sequel(span);
     const isDay =
-      /\b(?:the|on|every|due|by|renews|ends|until|till?) $/i.test(passage.leadUp(span)) ||
+      /(?:\b(?:the|on|every)|day,?) $/i.test(passage.leadUp(span)) ||
+      passage.before(span, ['ends', 'until', 'renew', 'charge', 'bought'], 1) ||
       /^ of (?:each|every|the|next) month/i.test(sequel);
     if (
       !isDay ||

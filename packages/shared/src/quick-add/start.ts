@@ -16,7 +16,14 @@ function dayMeant({ passage, today }: Facts, date: LabelledDate): IsoDate {
 }
 
 function dayLabelled(facts: Facts, ...cues: Cue[]): IsoDate | undefined {
-  const labelled = facts.dates.filter((date) => isLabelled(date, ...cues) && !date.rangeStart);
+  const labelled = facts.dates.filter(
+    (date) =>
+      !date.rangeStart &&
+      (isLabelled(date, ...cues) ||
+        (date.label &&
+          /\band $/.test(facts.passage.leadUp(date.label)) &&
+          facts.passage.before(date.label, cues, 2))),
+  );
   const date = best(
     labelled,
     ({ label, isPrinted }) => Number(isPrinted) * 3 - Math.max(3, label?.steps ?? 0),
@@ -54,7 +61,13 @@ export function startOf(facts: Facts, length: Span): IsoDate | undefined {
   if (named && !facts.prices.some(({ first }) => first > length.last && first < named.first))
     return dayMeant(facts, named);
 
-  const event = passage.after(length, ['delivery', 'shipping', 'bought'], 10);
+  const event = passage.after(length, ['delivery', 'shipping', 'bought'], 12);
+  // "From installation" points at "Installed on", which begins with the same letters.
+  const stemOf = (span?: Span) => span && passage.textOf(span).slice(0, 5).toLowerCase();
+  const same =
+    event &&
+    dates.find(({ label }) => label && label.steps <= 4 && stemOf(label) === stemOf(event));
+  if (same) return dayMeant(facts, same);
   const cue = event?.meanings.find((meaning) => meaning === 'delivery' || meaning === 'shipping');
   if (cue)
     return (

@@ -11,7 +11,7 @@ function repairMisreading(word: string): string {
   ) {
     return word.replace(/[OoIlSB]/g, (letter) => DIGIT_FOR[letter] ?? letter);
   }
-  if (/^[A-Z]*[A-Z015l][A-Z]+(?:[015l][A-Z]*)?[:.,]?$/.test(word) && /^\D.{3}|^0/.test(word)) {
+  if (/^[A-Z]*[A-Z015l][A-Z]+(?:[015l][A-Z]*)?[:.,]?$/.test(word) && /^\D.{3}|^0../.test(word)) {
     return word.replace(/[015l]/g, (digit) => LETTER_FOR[digit] ?? digit);
   }
   return word.replace(/^([A-Za-z]+)0(?=[a-z]+\W?$)/, '$1o');
@@ -25,6 +25,13 @@ export const tidy = (text: string): string =>
     .replace(/[\u00a0\u2000-\u200a\u202f]/g, ' ')
     .replace(/[‘’]/g, "'")
     .replace(/[\u2010-\u2015−]/g, '-')
+    .replace(/(\d) ?\. (\d\d)$/gm, '$1.$2')
+    .replace(/\bT O T A L\b/g, 'TOTAL')
+    // Copying can lose the break before a label: "Plan: AnnualPrice: $99".
+    .replace(
+      /([a-z\d])(?=(?:Price|Total|Plan|Date|Amount|Next|Your|Trial|Renew|Order|Return)[a-z]*[ :])/g,
+      '$1\n',
+    )
     .split('\n')
     .map((line) =>
       line

@@ -1,6 +1,6 @@
-import { best, closeness } from './best';
+import { best, closeness, weigh } from './best';
 import type { Facts } from './facts';
-import type { Passage, Span } from './passage';
+import type { Span } from './passage';
 import type { Cue } from './vocabulary';
 
 /** Trials and renewals share their wording, so they are one topic until the whole text is weighed. */
@@ -10,7 +10,7 @@ export type Topic = 'charge' | 'return' | 'warranty';
 const CUES: Record<Topic, { sure: Cue[]; leaning: Cue[] }> = {
   charge: {
     sure: ['trial', 'subscription', 'renew'],
-    leaning: ['charge', 'cancel', 'free', 'plan'],
+    leaning: ['charge', 'cancel', 'free', 'plan', 'service'],
   },
   return: { sure: ['return'], leaning: ['refund'] },
   warranty: { sure: ['warranty'], leaning: ['cover'] },
@@ -19,8 +19,22 @@ const TOPICS = Object.keys(CUES) as Topic[];
 
 export const TOPIC_CUES = TOPICS.flatMap((topic) => [...CUES[topic].sure, ...CUES[topic].leaning]);
 
-/** What the words around a span are about. `strength` is about 1 when a sure cue is beside it. */
-export function topicAround(passage: Passage, span: Span) {
+const mentionsOf = ({ passage, hasLiveTrial, hasRecurringPrice }: Facts, topic: Topic) =>
+  passage.count(...CUES[topic].sure) ||
+  Number(topic === 'charge' && (hasLiveTrial || hasRecurringPrice));
+
+/** How much the whole text is about a topic, from 0 to 0.6. Its opening words count most. */
+export function prominence(facts: Facts, topic: Topic): number {
+  const mentions = mentionsOf(facts, topic);
+  const opensText = CUES[topic].sure.some(
+    (cue) => (facts.passage.all(cue)[0]?.first ?? Infinity) < 12,
+  );
+  return mentions && 0.25 + 0.04 * Math.min(mentions, 5) + (opensText ? 0.15 : 0);
+}
+
+/** What the words around a span are about. `strength` is over 1 when a sure cue is beside it. */
+export function topicAround(facts: Facts, span: Span) {
+  const { passage } = facts;
   const pull = (cues: Cue[]) =>
     Math.max(
       closeness(passage.before(span, cues, 30)?.steps),
@@ -28,30 +42,30 @@ export function topicAround(passage: Passage, span: Span) {
     );
   const votes = TOPICS.map((topic) => {
     const { sure, leaning } = CUES[topic];
-    const mentions = passage.count(...sure);
-    const overall = mentions && 0.2 + 0.04 * Math.min(mentions, 4);
-    return { topic, strength: Math.max(pull(sure), 0.5 * pull(leaning)) + overall };
+    return {
+      topic,
+      strength: Math.max(pull(sure), 0.5 * pull(leaning)) + prominence(facts, topic),
+    };
   });
   return best(votes, ({ strength }) => strength, 0);
 }
 
-/** Whether the words offer something that the reader doesn't have yet: "Try it free for 30 days". */
-export const isPitched = (passage: Passage, span: Span): boolean =>
-  passage.before(span, ['pitch'], 7) !== undefined && !passage.before(span, ['bought'], 7);
-
-/** Whether the text speaks of a trial that is running, and not of one that is over or on offer. */
-export function hasLiveTrial({ passage, lengths }: Facts): boolean {
-  const freeSpells = passage
-    .all('free')
-    .filter(
-      (free) =>
-        passage.after(free, ['ends', 'until'], 3) ||
-        lengths.some((length) => length.use !== 'period' && passage.steps(free, length) <= 5),
-    );
-  return [...passage.all('trial'), ...freeSpells].some(
-    (trial) =>
-      !passage.before(trial, ['over'], 2) &&
-      !passage.after(trial, ['over'], 4) &&
-      !isPitched(passage, trial),
+/** What counts against every date in a text: it is an advert, or its "trial" is a jury's. */
+export const textDoubt = (facts: Facts, topic: Topic): number =>
+  weigh(
+    [facts.isAdvert, -3],
+    [
+      topic === 'return' &&
+        mentionsOf(facts, topic) === 0 &&
+        facts.passage.all('refund').every((span) => /\bno $/i.test(facts.passage.leadUp(span))),
+      -1,
+    ],
+    [topic === 'return' && facts.isRefunded, -2],
+    [
+      facts.passage.count('unrelated') > 0 &&
+        facts.periods.length === 0 &&
+        facts.passage.count('subscription', 'renew', 'warranty', 'refund') === 0 &&
+        mentionsOf(facts, topic) <= 1,
+      -3.5,
+    ],
   );
-}

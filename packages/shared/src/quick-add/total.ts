@@ -3,7 +3,7 @@ import { best, weigh } from './best';
 import type { Facts } from './facts';
 import type { Passage } from './passage';
 import type { Price } from './prices';
-import { isPitched } from './topic';
+import { isPitched } from './stance';
 import type { Cue } from './vocabulary';
 
 const LABELS: Cue[] = ['total', 'part', 'tender', 'paid', 'earlier'];
@@ -42,7 +42,7 @@ function columnLabels(passage: Passage, prices: Price[]): Map<Price, readonly Cu
 }
 
 function labelBefore(passage: Passage, price: Price, previous: Price | undefined) {
-  const reach = Math.min(6, previous ? passage.steps(previous, price) : Infinity);
+  const reach = Math.min(8, previous ? passage.steps(previous, price) : Infinity);
   // "Total incl. VAT" is a total, but "Total includes VAT of" is the tax.
   const total = passage.before(price, ['total'], reach);
   const isTotal = total && !/include[sd]/i.test(passage.leadUp(price));

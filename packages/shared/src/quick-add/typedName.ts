@@ -1,6 +1,7 @@
 import { currencyOf } from '../currencies';
 import { capitalised } from '../words';
 import type { Facts } from './facts';
+import { nameAt, runsOf } from './nameRuns';
 import { COMMON_WORDS } from './nameVocabulary';
 import { overlap, type Span } from './passage';
 import type { Cue } from './vocabulary';
@@ -9,6 +10,7 @@ import type { Cue } from './vocabulary';
 const NAMING_CUES: Cue[] = [
   'subscription',
   'plan',
+  'service',
   'elsewhere',
   'card',
   'tender',
@@ -18,21 +20,7 @@ const NAMING_CUES: Cue[] = [
   'nothing',
 ];
 
-/** The runs of neighboring words for which a test holds. */
-export function runsOf(
-  count: number,
-  holds: (index: number) => boolean,
-  joins: (index: number) => boolean,
-): Span[] {
-  const runs: Span[] = [];
-  for (let index = 0; index < count; index++) {
-    if (!holds(index)) continue;
-    const run = runs.at(-1);
-    if (run?.last === index - 1 && joins(index)) run.last = index;
-    else runs.push({ first: index, last: index });
-  }
-  return runs;
-}
+const MOST_WORDS = 40;
 
 /** In a typed line, the name is what is left when the dates, prices and cues are taken out. */
 export function typedName({ passage, dates, lengths, prices, periods }: Facts) {
@@ -51,7 +39,7 @@ export function typedName({ passage, dates, lengths, prices, periods }: Facts) {
   };
   const isCommon = (index: number) => COMMON_WORDS.has(passage.word(index).lower);
   const runs = runsOf(
-    passage.words.length,
+    Math.min(passage.words.length, MOST_WORDS),
     isLeft,
     (index) =>
       passage.word(index).joined &&
@@ -79,7 +67,7 @@ export function typedName({ passage, dates, lengths, prices, periods }: Facts) {
   const thing = runs.find((run) => run !== shop);
   const written = (run?: Span) => {
     if (!run) return null;
-    const name = passage.textOf(run) + (passage.sequel(run).startsWith('+') ? '+' : '');
+    const name = nameAt(passage, run);
     return /^.[A-Z]/.test(name) ? name : capitalised(name);
   };
   return { title: written(thing ?? shop), merchant: thing ? written(shop) : null };
