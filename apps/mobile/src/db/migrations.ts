@@ -46,6 +46,11 @@ export const MIGRATIONS: string[][] = [
     )`,
     // Holds all that the list sorts and filters by, so neither has to read the table.
     'CREATE INDEX items_listed ON items (finished, deadlineDate, searchText, type, categoryId)',
+    // These two hold all that the money figures add up, and only the items that can count.
+    'CREATE INDEX items_saved ON items (currency, type, amount, outcome) WHERE outcome IS NOT NULL',
+    `CREATE INDEX items_billed
+      ON items (currency, type, renewalPeriod, noticeDays, billingDay, deadlineDate, amount)
+      WHERE finished = 0 AND type <> 'warranty'`,
     'CREATE INDEX items_by_category ON items (categoryId)',
     'CREATE INDEX items_by_merchant ON items (merchantKey, type, title, createdAt)',
 
