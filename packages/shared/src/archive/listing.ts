@@ -1,0 +1,87 @@
+import { LIMITS, MEGABYTE } from '../limits';
+import { foldCase } from '../text';
+import { MANIFESTS, unreadable, type ArchiveKind } from './format';
+
+/** A zip's own claims about one of its entries. */
+export interface Entry {
+  path: string;
+  size: number;
+  compressedSize: number;
+  isDirectory: boolean;
+  isEncrypted: boolean;
+}
+
+export interface Listing {
+  kind: ArchiveKind;
+  manifest: Entry;
+  /** The file at a path from the manifest's folder, in any letter case and Unicode form. */
+  find(path: string): Entry | undefined;
+}
+
+export const partsOf = (path: string): string[] =>
+  path.split(/[/\\]/).filter((part) => part !== '' && part !== '.');
+
+export function assertInside(kind: ArchiveKind, path: string): void {
+  if (/^([a-z]:)?[/\\]|\0/i.test(path) || partsOf(path).includes('..'))
+    throw unreadable(kind, 'It points to files outside itself.');
+}
+
+/** Finder puts all in a folder when it zips, so the manifests are those nearest the top. */
+function topManifests(files: Entry[]) {
+  const found = files.flatMap((manifest) => {
+    const root = partsOf(manifest.path);
+    const name = root.pop()?.toLowerCase();
+    const kind = (['bundle', 'backup'] as const).find((each) => MANIFESTS[each] === name);
+    return kind ? [{ kind, manifest, root }] : [];
+  });
+  const top = found.reduce((depth, { root }) => Math.min(depth, root.length), Infinity);
+  return found.filter(({ root }) => root.length === top);
+}
+
+export const totalSize = (sized: { size: number }[]): number =>
+  sized.reduce((sum, { size }) => sum + size, 0);
+
+function assertBundleLimits(entries: Entry[], manifest: Entry): void {
+  const pastLimit = (limit: string) => unreadable('bundle', `A bundle holds at most ${limit}.`);
+  if (entries.length > LIMITS.bundleEntries)
+    throw pastLimit(`${LIMITS.bundleEntries} files and folders`);
+  if (totalSize(entries) > LIMITS.bundleBytes)
+    throw pastLimit(`${LIMITS.bundleBytes / MEGABYTE} MB`);
+  if (manifest.size > LIMITS.bundleManifestBytes)
+    throw pastLimit(`${LIMITS.bundleManifestBytes / MEGABYTE} MB of text`);
+}
+
+/** Packing adds little to any file, so an entry that grew by more is hiding its real size. */
+const understatesSize = ({ size, compressedSize }: Entry) => compressedSize > size * 1.2 + 1024;
+
+/**
+ * Judges a zip by its listing, before anything is unpacked. `likelyKind` words the refusal of one
+ * that doesn't say what it is.
+ */
+export function checkListing(entries: Entry[], likelyKind: ArchiveKind): Listing {
+  const files = entries.filter(({ isDirectory }) => !isDirectory);
+  const [first, second] = topManifests(files);
+  if (!first) throw unreadable(likelyKind, "This zip isn't a Betimes bundle or backup.");
+  const { kind, manifest, root } = first;
+  if (second) throw unreadable(kind, 'This zip holds more than one. Open them one at a time.');
+  if (kind === 'bundle') assertBundleLimits(entries, manifest);
+  for (const { path } of entries) assertInside(kind, path);
+  if (files.some(({ isEncrypted }) => isEncrypted))
+    throw unreadable(kind, "It's locked with a password.");
+  if (files.some(understatesSize)) throw unreadable(kind);
+
+  const keyOf = (parts: string[]) => parts.join('/').normalize('NFC');
+  const exact = new Map(files.map((file) => [keyOf(partsOf(file.path)), file]));
+  // When unpacked, one would overwrite the other.
+  if (exact.size < files.length) throw unreadable(kind, 'Two of its files have the same name.');
+  const anyCase = new Map(Array.from(exact, ([key, file]) => [foldCase(key), file]));
+
+  return {
+    kind,
+    manifest,
+    find(path) {
+      const key = keyOf([...root, ...partsOf(path)]);
+      return exact.get(key) ?? anyCase.get(foldCase(key));
+    },
+  };
+}
