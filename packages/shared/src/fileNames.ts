@@ -1,4 +1,5 @@
-import { shorten } from './text';
+import { LIMITS } from './limits';
+import { shorten, storableText } from './text';
 
 // A name may take 255 bytes on disk, and a character takes up to four.
 const LONGEST_STEM = 60;
@@ -18,4 +19,18 @@ export function safeFileName(text: string, extension: string): string {
   return (
     (shorten(stem.replace(/^[.\s]+/, ''), LONGEST_STEM).trim() || 'File') + (ownSuffix || suffix)
   );
+}
+
+/**
+ * A picked file's name as the app shows it: on one line, within the limit, and ending in the
+ * stored file's extension, which differs from its own once an image is compressed.
+ */
+export function shownFileName(picked: string, extension: string): string {
+  const name = storableText(picked)
+    .replace(/[\t\n\r]+/g, ' ')
+    .trim();
+  const own = extensionOf(name);
+  const stem = own ? name.slice(0, -own.length - 1) : name;
+  const suffix = extension && extension !== own ? `.${extension}` : name.slice(stem.length);
+  return (shorten(stem, LIMITS.fileName - suffix.length) || 'File') + suffix;
 }

@@ -13,6 +13,16 @@ export const putAttachment: (attachment: Attachment) => Statement = upsertInto('
   'addedAt',
 ]);
 
+export const dropAttachment = (id: string): Statement => ({
+  sql: 'DELETE FROM attachments WHERE id = ?',
+  params: [id],
+});
+
+export async function readAttachment(db: Database, id: string): Promise<Attachment | null> {
+  const [row] = await db.query<Attachment>('SELECT * FROM attachments WHERE id = ?', [id]);
+  return row ?? null;
+}
+
 export const readAttachments = (db: Database, itemId: string): Promise<Attachment[]> =>
   db.query('SELECT * FROM attachments WHERE itemId = ? ORDER BY addedAt, rowid', [itemId]);
 
