@@ -104,10 +104,11 @@ export function readMonthTotals(
   const spans = chartMonths(today).map((month) => [month, monthSpan(month, today)]);
   const schedules = `SELECT total(${CENTS}) AS price, ${SCHEDULE} FROM ${RENEWALS} GROUP BY ${SCHEDULE}`;
   // Schedules that differ only in their day of the month fill the same bars, so one stands for all.
+  // Without MATERIALIZED, SQLite would group them again for each month.
   return db.query(
     `WITH spans AS MATERIALIZED (
       SELECT key AS month, value ->> 'start' AS spanStart, value ->> 'end' AS spanEnd FROM json_each(?)
-    ), alike AS (
+    ), alike AS MATERIALIZED (
       SELECT total(price) AS price, firstCharge, countsDays, step, origin
       FROM (${withSteps(schedules)}), (SELECT ? AS today)
       GROUP BY renewalPeriod, iif(countsDays, firstCharge, substr(firstCharge, 1, 7)),
