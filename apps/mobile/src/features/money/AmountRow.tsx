@@ -13,8 +13,8 @@ import { shareNote } from './words';
 
 export const amountRowHeight = (textScale: number) => Math.round(18 + 42 * textScale);
 
-/** In characters at the usual text size. A longer amount would crowd out the title. */
-const LONGEST_BESIDE_TITLE = 14;
+/** What fits on a row's line at the usual text size. An amount may take half of it from a title. */
+const CHARACTERS_A_LINE = 26;
 
 interface Props {
   icon: IconName;
@@ -27,7 +27,9 @@ interface Props {
 /** A row of fixed height whose amount is never cut short: a long one takes the note's line. */
 export function AmountRow({ icon, title, note, amount, onPress }: Props) {
   const styles = useStyles();
-  const isBeside = amount.length * useTheme().textScale <= LONGEST_BESIDE_TITLE;
+  const { textScale } = useTheme();
+  // With large text, a second line that no note needs is better spent on the amount.
+  const isBeside = amount.length * textScale <= CHARACTERS_A_LINE / 2 && (!!note || textScale <= 1);
   return (
     <Control
       label={[title, amount, note].filter(Boolean).join(', ')}

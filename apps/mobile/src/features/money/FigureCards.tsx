@@ -26,7 +26,7 @@ export function LeadFigure({
       {...(onPress && { action: { label: `${name}, ${amount}, ${note}`, onPress } })}
     >
       <View style={styles.line}>
-        <Text variant="overline" ink="calm">
+        <Text variant="overline" ink="calm" accessibilityRole={onPress ? undefined : 'header'}>
           {name}
         </Text>
         {onPress && <Icon name="chevron-forward" size={16} ink="calm" />}

@@ -56,7 +56,8 @@ export function MoneyOverview() {
         <Notice
           icon="pricetag-outline"
           tone="quiet"
-          title={`Not counted: ${counted(unpriced.count, 'deadline')} with no price`}
+          title="Not counted"
+          body={`${counted(unpriced.count, 'deadline')} with no price`}
           action={{
             label: 'Show deadlines with no price',
             text: 'Show',

@@ -26,7 +26,7 @@ export function MonthList({ currency }: { currency: string }) {
   return (
     <ScreenBody>
       <LeadFigure
-        name="In all"
+        name={FIGURE_WORDS.months.name}
         amount={money(sumOfCents(months), currency)}
         note={FIGURE_WORDS.months.meaning}
       />

@@ -5,12 +5,13 @@ import { useState } from 'react';
 import { View, VirtualizedList } from 'react-native';
 import { useTabBarClearance } from '../../components/Screen';
 import { Paragraph } from '../../components/Section';
+import { useFormat } from '../../store/services';
 import { makeStyles, useTheme } from '../../theme/theme';
 import { amountRowHeight, ShareRow } from './AmountRow';
 import { LeadFigure } from './FigureCards';
 import { useCents } from './useCents';
 import { useShares } from './useShares';
-import { FIGURE_WORDS } from './words';
+import { FIGURE_WORDS, nameOf } from './words';
 
 /** A row and the hairline above it. */
 const slotHeight = (textScale: number) => amountRowHeight(textScale) + 1;
@@ -18,6 +19,7 @@ const slotHeight = (textScale: number) => amountRowHeight(textScale) + 1;
 /** A figure, above the items that add up to it. */
 export function ShareList({ selection }: { selection: ItemSelection }) {
   const styles = useStyles();
+  const format = useFormat();
   const money = useCents();
   const length = slotHeight(useTheme().textScale);
   const paddingBottom = useTabBarClearance();
@@ -64,11 +66,14 @@ export function ShareList({ selection }: { selection: ItemSelection }) {
             </Paragraph>
           ) : (
             <LeadFigure
-              name={total.count > 0 ? counted(total.count, 'deadline') : 'No deadlines'}
+              name={nameOf(selection, format)}
               amount={money(total.cents, selection.currency)}
               note={meaning}
             />
           )}
+          <Paragraph variant="overline" ink="muted" accessibilityRole="header">
+            {total.count > 0 ? counted(total.count, 'deadline') : 'No deadlines'}
+          </Paragraph>
         </View>
       }
     />
@@ -77,7 +82,7 @@ export function ShareList({ selection }: { selection: ItemSelection }) {
 
 const useStyles = makeStyles(({ colors, textScale }) => ({
   content: { paddingHorizontal: space.l },
-  header: { paddingTop: space.xs, paddingBottom: space.m },
+  header: { gap: space.l, paddingTop: space.xs, paddingBottom: space.s },
   // Together the slots look like one `RowGroup`, which would draw every row at once.
   slot: {
     height: slotHeight(textScale),

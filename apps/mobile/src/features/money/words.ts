@@ -1,6 +1,12 @@
 import type { IsoDate } from '@betimes/shared/calendar';
 import type { Format } from '@betimes/shared/format';
-import { ITEM_TYPES, TYPE_NAMES, type ItemType } from '@betimes/shared/item/kinds';
+import {
+  endsInCharge,
+  ITEM_TYPES,
+  OUTCOME_OF,
+  TYPE_NAMES,
+  type ItemType,
+} from '@betimes/shared/item/kinds';
 import { toCents } from '@betimes/shared/money';
 import type { ItemSelection, MoneySelection } from '@betimes/shared/spending/selection';
 import {
@@ -11,7 +17,7 @@ import {
   STAKE_DAYS,
   stakeSpan,
 } from '@betimes/shared/spending/spans';
-import { counted, dotted } from '@betimes/shared/words';
+import { capitalised, counted, dotted } from '@betimes/shared/words';
 import type { Share } from '../../db/money';
 import type { Saving } from '../../db/savings';
 import { priceOf } from '../deadlines/describe';
@@ -71,7 +77,7 @@ export function shareNote(
 
   switch (selection.show) {
     case 'saved':
-      return dotted(TYPE_NAMES[type], share.outcome);
+      return endsInCharge(type) ? `${TYPE_NAMES[type]} cancelled` : capitalised(OUTCOME_OF[type]);
     case 'monthly':
     case 'yearly':
       return priceOf(share, format) ?? '';
