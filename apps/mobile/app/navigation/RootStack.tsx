@@ -14,6 +14,9 @@ const ViewerScreen = deferred(async () => (await import('../screens/ViewerScreen
 const ImportArchiveScreen = deferred(
   async () => (await import('../screens/ImportArchiveScreen')).ImportArchiveScreen,
 );
+const ImportCsvScreen = deferred(
+  async () => (await import('../screens/ImportCsvScreen')).ImportCsvScreen,
+);
 const MoneyScreen = deferred(async () => (await import('../screens/MoneyScreen')).MoneyScreen);
 const MoneyItemsScreen = deferred(
   async () => (await import('../screens/MoneyItemsScreen')).MoneyItemsScreen,
@@ -46,6 +49,7 @@ export function RootStack() {
         <Stack.Screen name="Editor" component={EditorScreen} options={MODAL} />
         <Stack.Screen name="Viewer" component={ViewerScreen} options={MODAL} />
         <Stack.Screen name="ImportArchive" component={ImportArchiveScreen} options={MODAL} />
+        <Stack.Screen name="ImportCsv" component={ImportCsvScreen} options={MODAL} />
         <Stack.Screen name="Money" component={MoneyScreen} />
         <Stack.Screen name="MoneyItems" component={MoneyItemsScreen} />
       </Stack.Navigator>

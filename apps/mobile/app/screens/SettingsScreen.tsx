@@ -3,6 +3,7 @@ import { Screen, ScreenBody, ScreenTitle } from '../../src/components/Screen';
 import { Section } from '../../src/components/Section';
 import { readBytesStored } from '../../src/db/attachments';
 import { readSettings } from '../../src/db/settings';
+import { ExportCsvRow, ImportCsvRow } from '../../src/features/csv/rows';
 import { BackUpRow, ImportBundleRow, RestoreRow } from '../../src/features/transfer/rows';
 import { AboutRows } from '../../src/features/settings/AboutRows';
 import { DeleteAllRow } from '../../src/features/settings/DeleteAllRow';
@@ -22,6 +23,8 @@ export function SettingsScreen() {
         <ReminderSettings preferences={settings} />
         <Section title="Your data">
           <RowGroup>
+            <ExportCsvRow />
+            <ImportCsvRow />
             <ImportBundleRow />
             <BackUpRow />
             <RestoreRow />

@@ -26,6 +26,7 @@ export type Routes = {
   Viewer: { itemId: string; attachmentId: string };
   /** A bundle or a backup. The file is a temporary copy, which the screen deletes. */
   ImportArchive: { path: string };
+  ImportCsv: undefined;
   Money: undefined;
   MoneyItems: MoneySelection;
 };

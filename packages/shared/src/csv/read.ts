@@ -1,12 +1,10 @@
 import { itemFieldsSchema } from '../schemas/item';
-import { LIMITS } from '../limits';
-import { shorten } from '../text';
 import { columnAt, widthOf, type Column } from './columns/column';
 import { meaningOf } from './columns/mapping';
 import { planFor, type Plan } from './columns/plan';
 import type { Choices, Pause, ReadContext, Reading, ReadItem, SkippedRow } from './reading';
 import { itemsOf } from './rows/items';
-import { RowReader } from './rows/rowReader';
+import { excerpt, RowReader } from './rows/rowReader';
 import { isFurniture } from './rows/furniture';
 import { titleOf } from './rows/texts';
 import { typedText } from './sheet/dialects';
@@ -47,7 +45,7 @@ function readRow(row: Row, plan: Plan, findings: Findings): void {
   function skip(reason: string) {
     findings.skipped.push({
       row: row.number,
-      title: shorten(titleOf(reader), LIMITS.title),
+      title: excerpt(titleOf(reader)),
       reason,
     });
   }
@@ -95,12 +93,9 @@ export async function readItems(
     notes: [...findings.notes].map(([message, rows]) => ({ message, rows })),
     columns: columns.map((column) => ({
       index: column.index,
-      header: column.header,
+      header: excerpt(column.header),
       meaning: meaningOf(plan.mapping, column) ?? 'unused',
-      example: shorten(
-        typedText(column.sample[0] ?? column.values[0] ?? '', sheet.dialect),
-        LIMITS.title,
-      ),
+      example: excerpt(typedText(column.sample[0] ?? column.values[0] ?? '', sheet.dialect)),
     })),
     dateOrder: plan.assumedOrder,
     problem: plan.problem,

@@ -30,6 +30,20 @@ export const MEANING_NAMES = {
 
 export type Meaning = keyof typeof MEANING_NAMES;
 
+export const MEANINGS = Object.keys(MEANING_NAMES) as Meaning[];
+
+/** The meanings that more than one column can be taken for. */
+export const REPEATABLE: Meaning[] = [
+  'deadline',
+  'length',
+  'lifetime',
+  'start',
+  'amount',
+  'status',
+  'notes',
+  'unused',
+];
+
 export interface ReadContext extends Omit<Region, 'uses24HourClock'> {
   today: IsoDate;
   preferences: Preferences;
@@ -41,6 +55,18 @@ export interface Choices {
   meanings?: Record<number, Meaning>;
   type?: ItemType | undefined;
   dateOrder?: DateOrder;
+}
+
+/** Adds a choice. An earlier one gives way if only one column can have that meaning. */
+export function withMeaning(
+  chosen: Choices['meanings'],
+  index: number,
+  meaning: Meaning,
+): Record<number, Meaning> {
+  const others = Object.entries(chosen ?? {}).filter(
+    ([, other]) => other !== meaning || REPEATABLE.includes(meaning),
+  );
+  return { ...Object.fromEntries(others), [index]: meaning };
 }
 
 /** Awaited between slices of work, with the fraction done. Rejecting it stops the work. */
@@ -84,7 +110,7 @@ export interface Reading {
   problem: string | null;
 }
 
-const MOST_ROWS_NAMED = 8;
+const MOST_ROWS_NAMED = 5;
 
 /** "Row 4", "Rows 4, 7 and 9". */
 export function rowsNamed(rows: readonly number[]): string {

@@ -43,6 +43,10 @@ test.each([
 });
 
 describe('day and month order', () => {
+  test('the year 1 is blank even without its zeros', async () => {
+    expect((await deadlines(['2031/01/02', '1/03/17'])).dates).toEqual(['2031-01-02']);
+  });
+
   test('one date settles the column, whatever the region or the owner says', async () => {
     expect(
       await deadlines(['1/2/2031', '25/2/2031'], {}, { dateOrder: 'month-first' }),

@@ -26,6 +26,9 @@ function evidenceIn({ header, values }: Column): Evidence {
   }
   if (shown.size === 0 && /\bdd?\Wmm?\b/i.test(header)) shown.add('day-first');
   if (shown.size === 0 && /\bmm?\Wdd?\b/i.test(header)) shown.add('month-first');
+  // Among dates such as 2027/09/13, 1/03/17 starts with its year too.
+  if (!endsInYear && shown.size === 0 && values.some((cell) => /^\d{4}\//.test(cell)))
+    shown.add('year-first');
   const [order = null, conflicting] = shown;
   return { order: conflicting ? null : order, matters, endsInYear };
 }
@@ -45,7 +48,9 @@ export function settleDateOrders(columns: Column[], locale: string, chosen?: Dat
     if (isOpen) return { orderOf: () => chosen ?? local, assumed: chosen ?? local };
   }
 
-  const [first, conflicting] = new Set(all.flatMap(({ order }) => order ?? []));
+  const [first, conflicting] = new Set(
+    all.flatMap(({ order }) => (order && order !== 'year-first' ? order : [])),
+  );
   const ofFile = conflicting ? undefined : first;
   const fallback = chosen ?? (local === 'year-first' ? 'month-first' : local);
   const isOpen = !ofFile && all.some(({ order, matters }) => !order && matters);

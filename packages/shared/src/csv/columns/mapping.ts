@@ -1,25 +1,11 @@
 import { datePartsPreferring, wholeDate } from '../cells/dates';
-import { MEANING_NAMES, type Choices, type Meaning } from '../reading';
+import { MEANINGS, REPEATABLE, type Choices, type Meaning } from '../reading';
 import { matches } from '../sheet/headers';
 import { HEADER_RULES } from '../vocabulary/headerRules';
 import { MAKER, REMINDER } from '../vocabulary/headerWords';
 import { hasAny } from '../vocabulary/words';
 import { holdsNotes, type Column, type Mapping } from './column';
 import { fits, isDate, isType, isWordy, LOOKS_LIKE, share } from './fit';
-
-const MEANINGS = Object.keys(MEANING_NAMES) as Meaning[];
-
-/** The meanings that more than one column can be taken for. */
-const REPEATABLE: Meaning[] = [
-  'deadline',
-  'length',
-  'lifetime',
-  'start',
-  'amount',
-  'status',
-  'notes',
-  'unused',
-];
 
 export const meaningOf = (mapping: Mapping, column: Column): Meaning | undefined =>
   MEANINGS.find((meaning) => mapping[meaning].includes(column));

@@ -9,7 +9,7 @@ import type { Source, Track } from '../columns/tracks';
 import { CANCEL } from '../vocabulary/headerWords';
 import { hasAny } from '../vocabulary/words';
 import { dateIn, statesDate } from './dates';
-import { perValue, quotedCell, type RowReader } from './rowReader';
+import { excerpt, perValue, type RowReader } from './rowReader';
 
 export interface Deadline {
   date: IsoDate;
@@ -121,7 +121,7 @@ export function deadlinesOf(
 export function reasonForNone(row: RowReader, start: IsoDate | null): string {
   const { tracks, mapping } = row.plan;
   const unreadDate = mapping.deadline.find((column) => statesDate(row, column));
-  if (unreadDate) return `${quotedCell(row.cell(unreadDate))} isn't a date.`;
+  if (unreadDate) return `“${excerpt(row.cell(unreadDate))}” isn't a date.`;
 
   const saysForever = [...mapping.deadline, ...mapping.length].some(
     (column) => placeholderIn(row.cell(column)) === 'forever',
@@ -132,7 +132,7 @@ export function reasonForNone(row: RowReader, start: IsoDate | null): string {
   for (const column of row.filled('length')) {
     const lengths = lengthsIn(row, column);
     if (!lengths)
-      return `${quotedCell(row.cell(column))} doesn't say how many days, months or years.`;
+      return `“${excerpt(row.cell(column))}” doesn't say how many days, months or years.`;
     if (!start && lengths.some(({ count }) => count > 0))
       return 'It has a length, but no start date to count from.';
   }

@@ -5,9 +5,9 @@ import type { Plan } from '../columns/plan';
 import type { Meaning } from '../reading';
 import { typedText } from '../sheet/dialects';
 
-/** A cell in quotes, short enough for a message. */
-export const quotedCell = (cell: string): string =>
-  `“${cell.length > 40 ? `${shorten(cell, 39)}…` : cell}”`;
+/** A cell on one short line, for a message. */
+export const excerpt = (cell: string): string =>
+  (cell.length > 40 ? `${shorten(cell, 39)}…` : cell).replace(/\s+/g, ' ');
 
 /** Reads each different value of a column once, since sheets repeat their dates and keywords. */
 export function perValue<Result>(read: (cell: string, column: Column, plan: Plan) => Result) {

@@ -76,12 +76,14 @@ export const TYPE_VALUES: [ItemType, Words][] = [
   ['return', words('return returns refund exchange')],
   [
     'renewal',
-    words('renewal renewals renew renews subscription subscriptions sub membership recurring'),
+    words('renewal renewals renew renews subscription subscriptions membership recurring'),
   ],
 ];
 
 /** These are renewals in a column of types, but don't make a column one. */
-export const RENEWED_THINGS = words('insurance license licence contract bill domain permit policy');
+export const RENEWED_THINGS = words(
+  'sub insurance license licence contract bill domain permit policy',
+);
 
 /** "Expired" only repeats what the date says, and a past date changes no status. */
 export const STATUS_NAMES = phrases<Status>({
