@@ -16,6 +16,7 @@ export function TabPill({ state, navigation }: BottomTabBarProps) {
   const router = useRouter();
   return (
     <View style={[styles.bar, { bottom: useBottomGap() }]}>
+      <View style={styles.fade} />
       <View accessibilityRole="tablist" style={styles.pill}>
         {state.routes.map(({ key, name }, index) => {
           const selected = index === state.index;
@@ -63,6 +64,16 @@ const useStyles = makeStyles(({ colors }) => {
   };
   return {
     bar: { position: 'absolute', left: space.l, right: space.l, flexDirection: 'row', gap: 10 },
+    // Rows fade into the ground as they pass beneath the bar.
+    fade: {
+      position: 'absolute',
+      left: 0,
+      right: 0,
+      bottom: 0,
+      height: 1,
+      backgroundColor: colors.ground,
+      boxShadow: `0 10px 24px 52px ${colors.ground}`,
+    },
     pill: {
       ...floating,
       flex: 1,

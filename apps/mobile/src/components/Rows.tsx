@@ -33,7 +33,15 @@ interface Heading {
   error?: string | undefined;
 }
 
-function RowHeading({ icon, label, hint, danger, filled, yields }: Heading & { yields: boolean }) {
+/** The badge and the label. What follows them drops to a second line when it doesn't fit. */
+function RowContent({
+  icon,
+  label,
+  hint,
+  danger,
+  filled,
+  children,
+}: Heading & { children?: ReactNode }) {
   const styles = useStyles();
   return (
     <>
@@ -42,17 +50,22 @@ function RowHeading({ icon, label, hint, danger, filled, yields }: Heading & { y
       ) : (
         <View style={styles.badge}>{icon}</View>
       )}
-      <View style={yields ? styles.wideLabel : styles.label}>
-        <Text variant="label" ink={danger ? 'alarm' : 'text'}>
-          {label}
-        </Text>
+      <View style={styles.words}>
+        <View style={styles.line}>
+          <View style={styles.label}>
+            <Text variant="label" ink={danger ? 'alarm' : 'text'} style={styles.shrinking}>
+              {label}
+            </Text>
+            {filled && <FilledMark />}
+          </View>
+          {children}
+        </View>
         {!!hint && (
           <Text variant="small" ink="muted">
             {hint}
           </Text>
         )}
       </View>
-      {filled && <FilledMark />}
     </>
   );
 }
@@ -81,15 +94,13 @@ export function Row({ value, onPress, selected, disabled = false, ...heading }: 
   const sentence = [heading.label, value, heading.hint].filter(Boolean).join(', ');
   const content = (
     <>
-      <RowHeading {...heading} yields={!value || value.length < heading.label.length} />
-      {!!value && (
-        <Text
-          ink="muted"
-          style={value.length < heading.label.length ? styles.shortValue : styles.value}
-        >
-          {value}
-        </Text>
-      )}
+      <RowContent {...heading}>
+        {!!value && (
+          <Text ink="muted" style={styles.shrinking}>
+            {value}
+          </Text>
+        )}
+      </RowContent>
       {selected && <Icon name="checkmark" ink="calm" />}
       {onPress && selected === undefined && !heading.danger && (
         <Icon name="chevron-forward" size={16} ink="muted" />
@@ -129,14 +140,15 @@ export function InputRow({
   return (
     <WithError error={error}>
       <View style={[styles.row, styles.aroundInput]}>
-        <RowHeading icon={icon} label={label} filled={filled} yields={false} />
-        <BareInput
-          label={label}
-          placeholder="Optional"
-          returnKeyType="done"
-          style={styles.input}
-          {...input}
-        />
+        <RowContent icon={icon} label={label} filled={filled}>
+          <BareInput
+            label={label}
+            placeholder="Optional"
+            returnKeyType="done"
+            style={styles.input}
+            {...input}
+          />
+        </RowContent>
       </View>
     </WithError>
   );
@@ -158,7 +170,7 @@ export function SwitchRow({
       onPress={() => onChange(!isOn)}
       style={styles.row}
     >
-      <RowHeading {...heading} yields />
+      <RowContent {...heading} />
       <View style={[styles.track, isOn && styles.trackOn]}>
         <View style={styles.knob} />
       </View>
@@ -166,7 +178,7 @@ export function SwitchRow({
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
+const useStyles = makeStyles(({ colors, isTextLarge }) => ({
   group: {
     paddingHorizontal: 14,
     borderRadius: radius.card,
@@ -182,14 +194,20 @@ const useStyles = makeStyles(({ colors }) => ({
     minHeight: size.control,
     paddingVertical: space.s,
   },
-  aroundInput: { paddingVertical: space.xs },
+  aroundInput: { paddingTop: isTextLarge ? space.s : space.xs, paddingBottom: space.xs },
   aboveError: { paddingBottom: space.m },
   badge: { width: 32, alignItems: 'center' },
-  label: { maxWidth: '50%' },
-  wideLabel: { flex: 1 },
-  value: { flex: 1, textAlign: 'right' },
-  shortValue: { maxWidth: '45%', textAlign: 'right' },
-  input: { textAlign: 'right' },
+  words: { flex: 1 },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.s,
+  },
+  label: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: 6 },
+  shrinking: { flexShrink: 1 },
+  input: isTextLarge ? { flexBasis: '100%' } : { textAlign: 'right' },
   track: { width: 51, padding: 2, borderRadius: radius.pill, backgroundColor: colors.quiet.fill },
   trackOn: { alignItems: 'flex-end', backgroundColor: colors.calm.fill },
   knob: { width: 27, height: 27, borderRadius: radius.pill, backgroundColor: colors.knob },

@@ -1,4 +1,4 @@
-import { size, space } from '@betimes/theme';
+import { size, space, textStyles } from '@betimes/theme';
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
@@ -107,7 +107,8 @@ const useStyles = makeStyles(({ colors }) => ({
   side: { flexDirection: 'row', alignItems: 'center', gap: space.xs, flexGrow: 1, minWidth: 72 },
   back: { marginLeft: -space.m, minWidth: 72 + space.m },
   right: { justifyContent: 'flex-end' },
-  barTitle: { flexShrink: 1 },
+  // As in the system's own bars, the title keeps its size and leaves the room to the buttons.
+  barTitle: { ...textStyles.strong, flexShrink: 1 },
   body: { gap: space.m, paddingHorizontal: space.l, paddingTop: space.xs },
   footer: {
     gap: space.s,

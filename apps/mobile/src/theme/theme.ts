@@ -13,6 +13,8 @@ export interface Theme {
   scheme: 'light' | 'dark';
   colors: Colors;
   textScale: number;
+  /** Whether text is too large for layouts that set it side by side. */
+  isTextLarge: boolean;
   /** The text styles at the owner's text size. */
   text: Record<TextVariant, TextStyle>;
 }
@@ -31,6 +33,7 @@ export function createTheme(scheme: Theme['scheme'], phoneTextScale: number): Th
     scheme,
     colors: scheme === 'dark' ? darkColors : lightColors,
     textScale,
+    isTextLarge: textScale > 1.15,
     text: StyleSheet.create(Object.fromEntries(scaled) as Theme['text']),
   };
 }

@@ -26,7 +26,7 @@ export function OverlayHost({ children }: { children: ReactNode }) {
     ({ sheet, progress }) => sheet?.isOpen === true || progress !== null,
   );
   return (
-    <View style={styles.fill}>
+    <View style={styles.host}>
       {/* Kept as a native view, or hiding it from VoiceOver would move all that it holds. */}
       <View collapsable={false} aria-hidden={isCovered} style={styles.fill}>
         {children}
@@ -37,6 +37,7 @@ export function OverlayHost({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
+  host: { flex: 1, overflow: 'hidden' },
   fill: { flex: 1 },
-  layer: { pointerEvents: 'box-none', overflow: 'hidden' },
+  layer: { pointerEvents: 'box-none' },
 });

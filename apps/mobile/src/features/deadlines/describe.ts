@@ -22,12 +22,14 @@ export function urgencyOf(
 export const endingOf = ({ status, outcome }: Pick<Item, 'status' | 'outcome'>): string =>
   capitalised(status === 'done' ? (outcome ?? status) : status);
 
+const nearDay = (date: IsoDate, today: IsoDate) => ['today', 'tomorrow'][daysBetween(today, date)];
+
 /** "today", "tomorrow", or the date with its weekday. */
 export const dayName = (date: IsoDate, today: IsoDate, format: Format): string =>
-  ['today', 'tomorrow'][daysBetween(today, date)] ?? format.day(date, today);
+  nearDay(date, today) ?? format.day(date, today);
 
 export const alertName = ({ date, time }: WallTime, today: IsoDate, format: Format): string =>
-  `${dayName(date, today, format)}, ${format.time(time)}`;
+  `${nearDay(date, today) ?? format.date(date, today)}, ${format.time(time)}`;
 
 /** "$17.99 a month". Null if the item has no amount. */
 export function priceOf(item: Item, format: Format): string | null {

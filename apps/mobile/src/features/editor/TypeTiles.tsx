@@ -42,12 +42,12 @@ export function TypeTiles({ form }: { form: Form }) {
   );
 }
 
-const useStyles = makeStyles(({ colors, textScale }) => ({
+const useStyles = makeStyles(({ colors, isTextLarge }) => ({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
   tile: {
     flexGrow: 1,
     // Four across, or two by two once the text is too large for that.
-    flexBasis: textScale > 1.15 ? '40%' : '20%',
+    flexBasis: isTextLarge ? '40%' : '20%',
     alignItems: 'center',
     gap: 2,
     paddingVertical: space.s,
