@@ -1,4 +1,4 @@
-import { useContext, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useContext, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
@@ -7,16 +7,18 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import type { Device } from '../src/device/device';
-import { launch } from '../src/features/launch/launch';
+import { finishLaunch, launch } from '../src/features/launch/launch';
 import { ServicesContext, type Services } from '../src/store/services';
 import { createTheme, ThemeContext } from '../src/theme/theme';
 import { ErrorBoundary } from './ErrorBoundary';
+import { OnFirstList } from './firstList';
 import { RootStack } from './navigation/RootStack';
 
 interface Props {
   device: Device;
   /** The phone's Dynamic Type size, as a multiple of the default. */
   textScale: number;
+  /** Called once the first list is on screen. */
   onReady?(services: Services): void;
 }
 
@@ -28,15 +30,19 @@ function Running({ device, onReady }: Omit<Props, 'textScale'>) {
       (reason: unknown) => setOutcome({ error: reason }),
     );
   }, [device]);
-  useEffect(() => {
-    if (services) onReady?.(services);
+  const onFirstList = useCallback(() => {
+    if (!services) return;
+    void finishLaunch(services);
+    onReady?.(services);
   }, [services, onReady]);
 
   if (error) throw error;
   if (!services) return null;
   return (
     <ServicesContext value={services}>
-      <RootStack />
+      <OnFirstList value={onFirstList}>
+        <RootStack />
+      </OnFirstList>
     </ServicesContext>
   );
 }

@@ -1,10 +1,9 @@
-import { useCallback } from 'react';
+import { useContext } from 'react';
 import { Screen, ScreenTitle } from '../../src/components/Screen';
-import { finishLaunch } from '../../src/features/launch/launch';
 import { DeadlineList } from '../../src/features/list/DeadlineList';
 import { MoneyPill } from '../../src/features/money/MoneyPill';
 import { ReminderNotice } from '../../src/features/reminders/ReminderNotice';
-import { useServices } from '../../src/store/services';
+import { OnFirstList } from '../firstList';
 
 const title = (
   <>
@@ -16,8 +15,7 @@ const title = (
 );
 
 export function DeadlinesScreen() {
-  const services = useServices();
-  const onShown = useCallback(() => void finishLaunch(services), [services]);
+  const onShown = useContext(OnFirstList);
   return (
     <Screen>
       <DeadlineList title={title} onShown={onShown} />

@@ -9,6 +9,8 @@ import { runningApp, save } from '../support/runningApp';
 
 // These need React Native's own renderer: a browser has no VoiceOver actions or announcements.
 
+jest.mocked(AccessibilityInfo.isReduceMotionEnabled).mockResolvedValue(true);
+
 const INSETS = { top: 47, bottom: 34, left: 0, right: 0 };
 
 const show = (phone) =>

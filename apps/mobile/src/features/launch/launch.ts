@@ -1,6 +1,7 @@
 import { openDatabase } from '../../db/open';
 import { newId } from '../../db/sql';
 import type { Device } from '../../device/device';
+import { createTurns } from '../../device/turns';
 import { createLiveState, rereadPhone } from '../../store/live';
 import type { Services } from '../../store/services';
 import { createReminderSync } from '../reminders/sync';
@@ -12,13 +13,7 @@ export async function launch(device: Device): Promise<Services> {
   const db = await openDatabase(device);
   const live = createLiveState(device);
   const reminders = createReminderSync({ device, db, live });
-
-  let lastInLine: Promise<unknown> = Promise.resolve();
-  function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-    const result = lastInLine.then(work);
-    lastInLine = result.catch(() => undefined);
-    return result;
-  }
+  const inTurn = createTurns();
 
   return {
     device,

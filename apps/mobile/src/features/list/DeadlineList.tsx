@@ -1,5 +1,6 @@
 import { space } from '@betimes/theme';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { StyleSheet, View, VirtualizedList } from 'react-native';
 import { useTabBarClearance } from '../../components/Screen';
 import { useTheme } from '../../theme/theme';
@@ -24,6 +25,12 @@ export function DeadlineList({ title, onShown }: Props) {
   const [headerHeight, setHeaderHeight] = useState(0);
   // A search opens the finished section, so that no match is hidden.
   const [isOpenWhen, setIsOpenWhen] = useState({ browsing: false, searching: true });
+
+  const listRef = useRef<ComponentRef<typeof VirtualizedList>>(null);
+  useScrollToTop(listRef);
+  // A category can be chosen on another tab, while this list is scrolled far down.
+  const category = page?.filter.category;
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [category]);
 
   const isLoaded = page !== undefined;
   useEffect(() => {
@@ -50,6 +57,7 @@ export function DeadlineList({ title, onShown }: Props) {
 
   return (
     <VirtualizedList
+      ref={listRef}
       data={page}
       getItemCount={() => slotCount}
       getItem={(_, index) => slotAt(index)}

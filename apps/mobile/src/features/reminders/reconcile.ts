@@ -77,7 +77,8 @@ async function record(
   notificationPermission: Permission,
 ) {
   const [rows, settings] = await Promise.all([readScheduled(db), readSettings(db)]);
-  const stored = new Map(rows.map((row) => [row.id, row]));
+  // Copied because `shallow` compares prototypes too, and these rows were made in native code.
+  const stored = new Map(rows.map((row) => [row.id, { ...row }]));
   const scheduledIds = new Set(scheduled.map(({ id }) => id));
   const statements = [
     ...rows.filter(({ id }) => !scheduledIds.has(id)).map(({ id }) => dropScheduled(id)),

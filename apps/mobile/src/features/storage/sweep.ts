@@ -37,9 +37,7 @@ export const sweep = (services: Services): Promise<void> =>
     const leftovers = (await temporaryCopies(files)).concat(await proofWithoutRows(services));
     // Asked last, so that a file that arrived during the listing is spared too.
     const inUse = [services.workFolder, ...(await openedFiles.received())];
-    // iOS spells one path with and without /private in front, so the start isn't compared.
-    const holdsOneInUse = (path: string) =>
-      inUse.some((used) => `${used}/`.includes(`${path.replace(/^\/private/, '')}/`));
+    const holdsOneInUse = (path: string) => inUse.some((used) => `${used}/`.startsWith(`${path}/`));
     await discard(
       files,
       leftovers.filter((path) => !holdsOneInUse(path)),
