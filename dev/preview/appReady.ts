@@ -3,7 +3,7 @@ import type { Services } from '@betimes/mobile/src/store/services';
 const firstStart = Promise.withResolvers<Services>();
 let latest: Services | undefined;
 
-/** The app calls this each time that it has opened its database. */
+/** The app calls this each time that it has started and shown its list. */
 export function appReady(services: Services): void {
   latest = services;
   firstStart.resolve(services);

@@ -1,18 +1,12 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { deferred } from '../../src/components/deferred';
 import { useOpenedFiles } from '../../src/features/transfer/useOpenedFiles';
 import { useUpkeep } from '../../src/features/launch/useUpkeep';
 import { useAlertResponses } from '../../src/features/reminders/useAlertResponses';
 import type { TabRoutes } from '../../src/store/routes';
+import { CategoriesScreen } from '../screens/CategoriesScreen';
 import { DeadlinesScreen } from '../screens/DeadlinesScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
 import { TabPill } from './TabPill';
-
-const CategoriesScreen = deferred(
-  async () => (await import('../screens/CategoriesScreen')).CategoriesScreen,
-);
-const SettingsScreen = deferred(
-  async () => (await import('../screens/SettingsScreen')).SettingsScreen,
-);
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 

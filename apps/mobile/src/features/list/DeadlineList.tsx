@@ -1,6 +1,6 @@
 import { space } from '@betimes/theme';
 import { useScrollToTop } from '@react-navigation/native';
-import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, VirtualizedList } from 'react-native';
 import { useTabBarClearance } from '../../components/Screen';
 import { useTheme } from '../../theme/theme';
@@ -26,7 +26,7 @@ export function DeadlineList({ title, onShown }: Props) {
   // A search opens the finished section, so that no match is hidden.
   const [isOpenWhen, setIsOpenWhen] = useState({ browsing: false, searching: true });
 
-  const listRef = useRef<ComponentRef<typeof VirtualizedList>>(null);
+  const listRef = useRef<InstanceType<typeof VirtualizedList>>(null);
   useScrollToTop(listRef);
   // A category can be chosen on another tab, while this list is scrolled far down.
   const category = page?.filter.category;

@@ -6,6 +6,9 @@ import { Notice } from '../../components/Cards';
 import { useFormat, useLive, useServices, useToday } from '../../store/services';
 import { read } from './fill';
 
+// Loading the reader stalls the phone for a moment, so a title of one or two plain words doesn't.
+const WORTH_READING = /\d|\s\S+\s|\s\S*(day|morrow|night|week|month|year)/i;
+
 /** Offers to fill in the form when the title reads like "hulu trial 30 days then 17.99/mo". */
 export function TitleSuggestion({
   title,
@@ -19,7 +22,7 @@ export function TitleSuggestion({
   const today = useToday();
   const phoneCurrency = useLive((state) => state.region.currency);
   const [reading, setReading] = useState<Reading | null>(null);
-  const couldHoldDate = title.trim().includes(' ');
+  const couldHoldDate = WORTH_READING.test(title.trim());
 
   useEffect(() => {
     if (!couldHoldDate) return;
