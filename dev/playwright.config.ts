@@ -22,5 +22,11 @@ export default defineConfig({
     timezoneId: 'Europe/Berlin',
     screenshot: 'only-on-failure',
   },
-  webServer: { command: 'npm run preview', env: { PORT }, url: baseURL, timeout: 180_000 },
+  webServer: {
+    command: 'npm run preview',
+    env: { PORT },
+    url: baseURL,
+    timeout: 180_000,
+    gracefulShutdown: { signal: 'SIGTERM', timeout: 5000 },
+  },
 });

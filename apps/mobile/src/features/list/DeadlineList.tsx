@@ -20,7 +20,7 @@ interface Props {
 
 export function DeadlineList({ title, onShown }: Props) {
   const { page, scrolledTo } = useListWindow();
-  const heightOfRow = rowHeight(useTheme().textScale);
+  const heightOfRow = rowHeight(useTheme());
   const paddingBottom = useTabBarClearance();
   const [headerHeight, setHeaderHeight] = useState(0);
   // A search opens the finished section, so that no match is hidden.

@@ -23,7 +23,7 @@ export const DeadlineRow = memo(function DeadlineRow({
   ...row
 }: ListRow & { today: IsoDate }) {
   const styles = useStyles();
-  const { colors } = useTheme();
+  const { colors, isTextLarge } = useTheme();
   const services = useServices();
   const router = useRouter();
   const date = useFormat().date(row.deadlineDate, today);
@@ -74,11 +74,11 @@ export const DeadlineRow = memo(function DeadlineRow({
       <View style={[styles.edge, { backgroundColor: colors[tone].fill }]} />
       <IconDisc name={KIND_LOOKS[row.type].icon} size={40} tone={tone} />
       <View style={styles.lines}>
-        <View style={styles.line}>
+        <View style={!isTextLarge && styles.line}>
           <Text variant="strong" numberOfLines={1} style={styles.title}>
             {row.title}
           </Text>
-          <Text variant="smallStrong" ink={tone}>
+          <Text variant="smallStrong" ink={tone} style={styles.when}>
             {when}
           </Text>
         </View>
@@ -106,9 +106,9 @@ export const DeadlineRow = memo(function DeadlineRow({
   );
 });
 
-const useStyles = makeStyles(({ colors, textScale }) => ({
+const useStyles = makeStyles(({ colors, textScale, isTextLarge }) => ({
   slot: {
-    height: rowHeight(textScale) - space.s,
+    height: rowHeight({ textScale, isTextLarge }) - space.s,
     marginBottom: space.s,
     marginHorizontal: space.l,
   },
@@ -128,7 +128,8 @@ const useStyles = makeStyles(({ colors, textScale }) => ({
   edge: { alignSelf: 'stretch', width: 4 },
   lines: { flex: 1, gap: 3 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
+  when: { flexShrink: 0 },
   tag: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,4 +1,5 @@
 import type { ListCounts } from '../../db/list';
+import type { Theme } from '../../theme/theme';
 
 export type SectionName = keyof ListCounts;
 
@@ -12,7 +13,9 @@ export interface Slot {
   length: number;
 }
 
-export const rowHeight = (textScale: number) => Math.round(32 + 46 * textScale);
+/** Two lines of text, or three when it is large, plus padding and the gap to the next row. */
+export const rowHeight = ({ textScale, isTextLarge }: Pick<Theme, 'textScale' | 'isTextLarge'>) =>
+  Math.round(32 + (isTextLarge ? 64 : 46) * textScale);
 export const SECTION_HEADER_HEIGHT = 44;
 
 /** Places every line from the counts alone, so the list can scroll anywhere without reading rows. */
