@@ -1,6 +1,6 @@
 import { best, closeness, weigh } from './best';
 import type { Facts } from './facts';
-import type { Span } from './passage';
+import { overlap, type Span } from './passage';
 import type { PeriodMention } from './periods';
 import type { Price } from './prices';
 import { isAside, isPitched } from './stance';
@@ -11,7 +11,9 @@ export function chooseCharge(
   deadline: Span,
   isTrial: boolean,
 ): Price | undefined {
-  const charged = prices.filter(({ amount }) => amount > 0);
+  const charged = prices.filter(
+    (price) => price.amount > 0 && !periods.some((period) => overlap(price, period)),
+  );
   return best(
     charged,
     (price, index) => {
@@ -41,6 +43,10 @@ export function chooseCharge(
         ],
         [passage.after(price, ['perk'], 1), -6],
         [
+          /^(?:\/\w+| (?:a|per) \w+)? (?:now|at present|last (?:year|time|month))\b/i.test(sequel),
+          -3,
+        ],
+        [
           isPitched(passage, price) || passage.before(price, ['elsewhere'], reach(6)),
           isAside(passage, price) ? -4 : -2,
         ],
@@ -52,7 +58,7 @@ export function chooseCharge(
             !passage.before(price, ['charge'], reach(10)),
           -3,
         ],
-        [isTrial && /today\b.{0,12}$/i.test(leadUp), -2],
+        [isTrial && /(?:today|paid)\b.{0,12}$/i.test(leadUp) && !time, -3],
         // A yearly price is often shown by the month too.
         [
           [previous, next].some(
@@ -83,7 +89,12 @@ export function choosePeriod(
       !/\b(?:within|after|last|first)\s$/i.test(passage.leadUp(term)) &&
       ((term.first > price.last &&
         passage.steps(price, term) <= (/for $/.test(passage.leadUp(term)) ? 8 : 3)) ||
-        (!isTrial && passage.near(term, ['subscription', 'renew', 'plan'], 8))),
+        (!isTrial &&
+          passage.near(
+            term,
+            ['subscription', 'renew', 'plan', 'service'],
+            /for $/.test(passage.leadUp(term)) ? 20 : 8,
+          ))),
   );
   return best<PeriodMention>(
     [...periods, ...terms],

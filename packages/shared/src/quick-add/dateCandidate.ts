@@ -1,7 +1,6 @@
-import { daysBetween } from '../calendar';
 import { closeness, weigh } from './best';
 import type { Candidate } from './candidate';
-import { isLabelled, type LabelledDate } from './dates';
+import { isLabelled, isToCome, type LabelledDate } from './dates';
 import type { Facts } from './facts';
 import { wordAt, type Passage } from './passage';
 import { billedLength } from './periods';
@@ -11,6 +10,8 @@ import type { Cue } from './vocabulary';
 
 /** Whether a voucher, a parcel or a card is named nearer to the date than any deadline is. */
 function isAboutSomethingElse(passage: Passage, date: LabelledDate) {
+  // "The offer ends May 3, then it's $25" is about the plan after all.
+  if (isLabelled(date, 'ends', 'until') && passage.after(date, ['later'], 3)) return false;
   const others: Cue[] = isLabelled(date, 'ends') ? ['card'] : ['shipping'];
   const cues: Cue[] = ['elsewhere', 'perk', 'delivery', ...others, ...TOPIC_CUES];
   const { sentence, line } = passage.word(date.first);
@@ -23,6 +24,14 @@ function isAboutSomethingElse(passage: Passage, date: LabelledDate) {
   const subject =
     passage.before(date, cues, 9) ??
     (previous === undefined ? undefined : passage.nextDoor(wordAt(previous + 1), cues, 30));
+  // "Delivered: May 1" on the line above is a fact of its own.
+  if (
+    subject?.meanings.includes('delivery') &&
+    passage.word(subject.first).line !== line &&
+    isLabelled(date, 'ends', 'until') &&
+    passage.word(date.label?.first ?? 0).line === line
+  )
+    return false;
   return subject !== undefined && !subject.meanings.some((cue) => TOPIC_CUES.includes(cue));
 }
 
@@ -42,7 +51,10 @@ function isCancelBy({ passage, lengths }: Facts, date: LabelledDate) {
 }
 
 /** How firmly a date's label makes it a deadline, from 0 to 1. */
-function labelStrength({ passage, periods, today }: Facts, date: LabelledDate): number {
+function labelStrength(
+  { passage, periods, today, hasLiveTrial }: Facts,
+  date: LabelledDate,
+): number {
   const { label } = date;
   const steps = label?.steps ?? Infinity;
   // A term that is yet to begin is charged on its first day, and one under way on its last.
@@ -58,12 +70,18 @@ function labelStrength({ passage, periods, today }: Facts, date: LabelledDate): 
 
   const periodNearby = (reach: number) =>
     periods.some((period) => passage.steps(period, date) <= reach);
-  if (label && isLabelled(date, 'starts', 'paid')) {
+  if (label && isLabelled(date, 'starts', 'paid') && (date.isPrinted || steps <= 4)) {
     // A plan that starts later is charged then.
     const isPriced =
       passage.near(date, ['charge', 'subscription', 'renew', 'plan', 'later'], 10) ??
       periodNearby(8);
-    if (isPriced && isToCome(date, today) && !passage.before(label, ['trial'], 1)) return 0.55;
+    if (
+      isPriced &&
+      isToCome(date, today) &&
+      !passage.before(label, ['trial', 'free'], 1) &&
+      (date.isPrinted || !hasLiveTrial || periodNearby(8))
+    )
+      return 0.55;
   }
   // With no verb that the reader knows, as in "Returns: May 3" or "gym 30 monthly on the 3rd".
   const subject = passage.before(date, TOPIC_CUES, passage.isTerse || date.isPrinted ? 12 : 3);
@@ -71,10 +89,6 @@ function labelStrength({ passage, periods, today }: Facts, date: LabelledDate): 
   if (!isToCome(date, today)) return 0;
   return isBare ? 0.5 : weigh([steps > 7 && (date.isPrinted || date.first < 25), 0.35]);
 }
-
-/** With no word to say that it lies ahead, a date with no year may be one of the last few weeks. */
-const isToCome = ({ date, pastDate, isPrinted }: LabelledDate, today: string) =>
-  !isPrinted || date === pastDate || daysBetween(pastDate, today) > 90;
 
 /** Weighs a date that the text names as the deadline. */
 export function dateCandidate(facts: Facts, date: LabelledDate): Candidate | null {
@@ -92,23 +106,31 @@ export function dateCandidate(facts: Facts, date: LabelledDate): Candidate | nul
     (recurs || runsOut ? { topic: 'charge' as const, strength: 0.1 } : null);
   if (!about) return null;
 
+  const opener = rangeStart ? dates[dates.indexOf(date) - 1] : undefined;
   const isCharge = about.topic === 'charge';
   const endsToday = isLabelled(date, 'ends', 'renew') && !/due/i.test(passage.textOf(label));
   const score = weigh(
     [true, 3 * strength + 2 * about.strength + textDoubt(facts, about.topic)],
     [isCharge && recurs, about.strength < 0.75 ? 1.6 : 0.5],
-    [/\bnext (?:\w+ )?$/i.test(passage.leadUp(label)), 0.8],
+    [/\b(?:next|first) (?:\w+ )?$/i.test(passage.leadUp(label)), 0.8],
     // Wording varies without end, but a text about a deadline rarely names just one other day.
     [
-      prominence(facts, about.topic) > 0 &&
+      (prominence(facts, about.topic) > 0 ||
+        (isCharge &&
+          prices.length > 0 &&
+          passage.count('charge', 'cancel', 'plan', 'service', 'card') > 1)) &&
         dates.every(
           (other) => other.date <= today || other.date === date.date || !isToCome(other, today),
         ),
       1.2,
     ],
     [isAboutSomethingElse(passage, date), -4.5],
-    [rangeStart && passage.before(date, ['bought'], 7), -3],
-    [passage.near(date, ['elsewhere', 'perk'], 8), -0.5],
+    // "Bought Nov 1 - Dec 24" says which purchases count.
+    [opener && passage.before(opener, ['bought'], 3), -3],
+    [
+      passage.near(date, ['elsewhere', 'perk'], 8),
+      isLabelled(date, 'until') && passage.before(date, ['elsewhere', 'perk'], 8) ? -1.8 : -0.5,
+    ],
     [isPitched(passage, date), isAside(passage, date) ? -2.5 : -0.7],
     [
       strength <= 0.5 &&
@@ -118,10 +140,22 @@ export function dateCandidate(facts: Facts, date: LabelledDate): Candidate | nul
       -1,
     ],
     [
-      isCharge && prices.some((price) => price.amount > 0 && passage.steps(price, date) <= 6),
+      isCharge &&
+        prices.some(
+          (price) =>
+            price.amount > 0 && passage.steps(price, date) <= (isLabelled(date, 'charge') ? 12 : 6),
+        ),
       passage.isTerse ? 0.8 : 0.4,
     ],
     [passage.before(label, ['earlier'], 3), -1],
+    [isCharge && /^(?:be|we'll|will) /i.test(passage.textOf(label)), 0.5],
+    // "Accept by May 4" is a deadline for something, but it doesn't say for this.
+    [
+      about.topic !== 'return' &&
+        isLabelled(date, 'until') &&
+        !passage.before(date, TOPIC_CUES, 20),
+      -0.8,
+    ],
     [!date.isPrinted && !passage.isTerse, -0.2],
     // Much is said of today that is no deadline: "Due today: $0.00".
     [date.date === today, endsToday ? -0.6 : -1.8],
@@ -134,7 +168,7 @@ export function dateCandidate(facts: Facts, date: LabelledDate): Candidate | nul
     topic: about.topic,
     score,
     source,
-    cue: rangeStart ? dates[dates.indexOf(date) - 1] : label,
+    cue: opener ?? label,
     start: rangeStart,
     isStated: strength > 0.5,
   };

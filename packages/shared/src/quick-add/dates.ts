@@ -1,4 +1,4 @@
-import type { IsoDate } from '../calendar';
+import { addLength, daysBetween, type IsoDate } from '../calendar';
 import type { LengthMention } from './lengths';
 import { overlap, type Passage, type Sighting } from './passage';
 import { findPrintedDates, type DateMention } from './printedDates';
@@ -31,8 +31,15 @@ const LABELS: Cue[] = [
 export const isLabelled = ({ label }: LabelledDate, ...cues: Cue[]): boolean =>
   label?.meanings.some((cue) => cues.includes(cue)) ?? false;
 
-/** "Until" and "from" govern only what follows closely, with room for a time of day. */
-const PREPOSITION_REACH = 6;
+const LATELY_DAYS = 90;
+
+/** With no word to say that it lies ahead, a date with no year may be one of the last few weeks. */
+export const isToCome = ({ date, pastDate, isPrinted }: DateMention, today: IsoDate): boolean =>
+  date > today && (!isPrinted || date === pastDate || daysBetween(pastDate, today) > LATELY_DAYS);
+
+/** "Until" and "from" govern only what follows closely, the first with room for a time of day. */
+const UNTIL_REACH = 6;
+const FROM_REACH = 2;
 
 /** A label comes before its date, unless only the rest of the line has one: "On May 3 we bill you". */
 function labelOf(passage: Passage, date: DateMention, today: IsoDate) {
@@ -45,7 +52,10 @@ function labelOf(passage: Passage, date: DateMention, today: IsoDate) {
   const verbs = cues.filter((cue) => cue !== 'until' && cue !== 'starts');
   const nearest = passage.before(date, cues, 16);
   const isAdrift =
-    nearest && isPreposition(nearest) && isOnLine(nearest) && nearest.steps > PREPOSITION_REACH;
+    nearest &&
+    isPreposition(nearest) &&
+    isOnLine(nearest) &&
+    nearest.steps > (nearest.meanings.includes('until') ? UNTIL_REACH : FROM_REACH);
   const before = isAdrift ? passage.before(date, verbs, 16) : nearest;
   const after = passage.after(date, cues, 8);
   if (!after || !isOnLine(after) || isPreposition(after)) return before;
@@ -56,7 +66,11 @@ function labelOf(passage: Passage, date: DateMention, today: IsoDate) {
 function isRange(passage: Passage, from?: DateMention, to?: DateMention) {
   if (!from?.isPrinted || !to?.isPrinted || to.first - from.last > 2) return false;
   const between = passage.between(from.last, to.first);
-  return /^\s*(?:-|to|through|thru|until|till)\s*$/i.test(between) && from.pastDate < to.date;
+  return (
+    /^\s*(?:-|to|and|through|thru|until|till)\s*$/i.test(between) &&
+    from.pastDate < to.date &&
+    (between !== ' and ' || /between $/i.test(passage.leadUp(from)))
+  );
 }
 
 /** A mail's "Date:" header, "On … wrote:", or a date on a line of its own at the head of a letter. */
@@ -75,6 +89,20 @@ function isSendingDate(passage: Passage, date: DateMention) {
     /^(?:\n|,? (?:at )?\d\d?:\d\d)/.test(sequel) &&
     !passage.before(date, LABELS, 5)
   );
+}
+
+/** "Renews a week from Friday" names one day. */
+function withLeadingLength(
+  passage: Passage,
+  date: DateMention,
+  lengths: LengthMention[],
+): DateMention {
+  const lead = lengths.find(
+    ({ last }) => last === date.first - 2 && passage.word(last + 1).lower === 'from',
+  );
+  return lead && passage.before(lead, ['ends', 'renew', 'charge'], 2)
+    ? { ...date, first: lead.first, date: addLength(date.date, lead.length) }
+    : date;
 }
 
 /** Every day that the text names, in order, and the day on which it was written. */
@@ -101,6 +129,7 @@ export function findDates(
     return !twin;
   });
   const dates = [...printed.filter((date) => !headers.includes(date)), ...relative]
+    .map((date) => withLeadingLength(passage, date, lengths))
     .sort((a, b) => a.first - b.first)
     .map((date, index, all): LabelledDate => ({
       ...date,

@@ -1,4 +1,4 @@
-import { addLength, isIsoDate, type Length } from '../calendar';
+import { addDays, addLength, isIsoDate, type Length } from '../calendar';
 import type { ItemType } from '../item/kinds';
 import { best } from './best';
 import { DOUBTFUL, type Candidate } from './candidate';
@@ -26,7 +26,8 @@ function impliedRenewal(facts: Facts): Candidate | undefined {
   const isPaid =
     passage.count('paid') > 0 || (start && passage.count('bought', 'starts', 'total') > 0);
   const recurs =
-    passage.count('subscription', 'renew', 'plan') > 0 || (passage.isTerse && periods.length > 0);
+    passage.count('subscription', 'renew', 'plan', 'service') > 0 ||
+    (periods.length > 0 && (passage.isTerse || passage.count('charge') > 0));
   if (!period || !isPaid || !recurs) return undefined;
   const after = (times: number, { count, unit }: Length) =>
     addLength(start ?? written, { count: count * times, unit });
@@ -54,8 +55,14 @@ function credibleCandidates(facts: Facts): Candidate[] {
   ].filter((candidate) => candidate !== null);
   const credible = all
     .map((one) => {
+      // A year from May 3 is often printed as May 2.
+      const next = addDays(one.date, 1);
       const isBorneOut = all.some(
-        (other) => other.date === one.date && other.source !== one.source,
+        (other) =>
+          other.source !== one.source &&
+          other.topic === one.topic &&
+          (other.date === one.date ||
+            (one.isStated && other.source === 'length' && other.date === next)),
       );
       return isBorneOut ? { ...one, score: one.score + 1 } : one;
     })
@@ -95,9 +102,11 @@ export function chooseDeadline(facts: Facts): Deadline | null {
   const charge = strongest(
     charges.filter(({ source, date }) => source !== 'cancel-by' && date >= (cancelBy?.date ?? '')),
   );
+  // A trial that ends one day is often charged the next.
+  const eve = charges.find(({ date, isStated }) => isStated && date === addDays(winner.date, -1));
   // "Cancel by Friday", with nothing that recurs, is how people note a trial.
   const isBareCancel = !charge && passage.count('subscription', 'renew') === 0;
   return winner.source === 'length' || isBareCancel || hasLiveTrial
-    ? { type: 'trial', stated: cancelBy ?? winner, cancelBy, charge }
+    ? { type: 'trial', stated: cancelBy ?? eve ?? winner, cancelBy, charge }
     : { type: 'renewal', stated: charge ?? winner, cancelBy, charge };
 }

@@ -4,7 +4,7 @@ import { findLengths } from './lengths';
 import { Passage } from './passage';
 import { findPeriods } from './periods';
 import { findPrices } from './prices';
-import { findStance, isAside } from './stance';
+import { findStance } from './stance';
 import { tidy } from './tidy';
 
 /** What the phone knows when it reads a text. */
@@ -23,18 +23,6 @@ export function findFacts(text: string, { today, locale, currency }: TextContext
   const { dates, written } = findDates(passage, lengths, today, locale);
   const prices = findPrices(passage, [...dates, ...lengths], currency);
   const periods = findPeriods(passage, lengths, prices);
-  const hasRecurringPrice = prices.some(
-    (price) =>
-      !isAside(passage, price) && periods.some((period) => passage.steps(price, period) <= 2),
-  );
-  return {
-    passage,
-    today,
-    written,
-    lengths,
-    dates,
-    prices,
-    periods,
-    ...findStance(passage, lengths, hasRecurringPrice),
-  };
+  const stance = findStance(passage, lengths, prices, periods);
+  return { passage, today, written, lengths, dates, prices, periods, ...stance };
 }

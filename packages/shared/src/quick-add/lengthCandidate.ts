@@ -19,7 +19,24 @@ const TOPIC_OF: Partial<Record<Cue, Topic>> = {
 };
 const SUBJECTS = Object.keys(TOPIC_OF) as Cue[];
 const FAR_STEPS = 20;
+/** What a trial may cost. */
+const TOKEN_PRICE = 1;
 const ALLOWANCE = /\b(?:within|have|you've|got|get|for|up to|you)\s$/i;
+
+/** In "$89 for a year", the length is what the price buys, unless it goes on to name a trial. */
+const isTerm = ({ passage, prices }: Facts, length: LengthMention) =>
+  length.use === 'term' &&
+  !(
+    /for $/.test(passage.leadUp(length)) &&
+    prices.some(
+      (price) =>
+        price.amount > TOKEN_PRICE &&
+        price.first < length.first &&
+        passage.steps(price, length) <= 3,
+    ) &&
+    !passage.after(length, SUBJECTS, 2) &&
+    !passage.before(length, SUBJECTS, 4)
+  );
 
 /** "We reply within 2 days" is the sender's time, not the owner's. */
 const isSendersOwn = (passage: Passage, term: Span) =>
@@ -28,7 +45,19 @@ const isSendersOwn = (passage: Passage, term: Span) =>
   );
 
 /** The cue that says what a length is the length of. */
-function subjectOf({ passage, hasLiveTrial }: Facts, term: LengthMention) {
+function subjectOf(
+  { passage, prices, hasLiveTrial }: Facts,
+  term: LengthMention,
+): Sighting | undefined {
+  // "$0 for 30 days" says free without the word.
+  const zero = prices.find(
+    (price) =>
+      price.amount === 0 &&
+      (price.first < term.first || /for \W$/.test(passage.leadUp(price))) &&
+      passage.steps(price, term) <= 5,
+  );
+  if (zero && hasLiveTrial)
+    return { first: zero.first, last: zero.last, meanings: ['free'], steps: 2 };
   const cues = SUBJECTS.filter((cue) => cue !== 'free' || hasLiveTrial);
   // The cue may be inside the length, as in "free week".
   const nearest = passage.before(wordAt(term.last), cues, 1) ?? passage.near(term, cues, 6);
@@ -43,9 +72,10 @@ function subjectOf({ passage, hasLiveTrial }: Facts, term: LengthMention) {
 }
 
 /** A text's only length is its topic's, however far apart they are: "Warranty card … Term: 5 years". */
-function loneSubject({ passage, lengths }: Facts, term: LengthMention): Sighting | undefined {
+function loneSubject(facts: Facts, term: LengthMention): Sighting | undefined {
+  const { passage, lengths } = facts;
   const isExplained = (length: LengthMention) =>
-    length.use !== 'term' ||
+    !isTerm(facts, length) ||
     isSendersOwn(passage, length) ||
     isPitched(passage, length) ||
     passage.near(length, ['elsewhere', 'perk', 'shipping', 'subscription', 'earlier'], 7);
@@ -54,9 +84,15 @@ function loneSubject({ passage, lengths }: Facts, term: LengthMention): Sighting
     lengths.some((length) => (length === term) === Boolean(isExplained(length)))
   )
     return undefined;
-  const cue = best<Cue>(['trial', 'return', 'warranty'], (one) => passage.count(one), 0);
+  const cue = best<Cue>(
+    ['trial', 'return', 'warranty'],
+    (one) => -(passage.all(one)[0]?.first ?? Infinity),
+  );
   const mention = cue && passage.all(cue)[0];
-  return mention && (mention.first < 25 || cue === 'trial')
+  return mention &&
+    (mention.first < 25 ||
+      cue === 'trial' ||
+      (mention.first < term.first && passage.steps(mention, term) <= 45))
     ? { ...mention, meanings: [cue], steps: FAR_STEPS }
     : undefined;
 }
@@ -64,8 +100,9 @@ function loneSubject({ passage, lengths }: Facts, term: LengthMention): Sighting
 /** Weighs a length, such as "30-day returns", as the time until the deadline. */
 export function lengthCandidate(facts: Facts, term: LengthMention): Candidate | null {
   const { passage, written } = facts;
-  const subject =
-    term.use === 'term' ? (subjectOf(facts, term) ?? loneSubject(facts, term)) : undefined;
+  const subject = isTerm(facts, term)
+    ? (subjectOf(facts, term) ?? loneSubject(facts, term))
+    : undefined;
   const cue = subject?.meanings.find((meaning) => SUBJECTS.includes(meaning));
   const topic = cue && TOPIC_OF[cue];
   if (!subject || !topic || (topic === 'charge' && !facts.hasLiveTrial)) return null;
@@ -76,11 +113,6 @@ export function lengthCandidate(facts: Facts, term: LengthMention): Candidate | 
     subject.steps - 1,
   );
   const ownsLength = rival && rival.first < term.first && (topic !== 'charge' || subject.steps > 4);
-  // A subscription's refund terms are small print.
-  const isSmallPrint =
-    topic !== 'charge' &&
-    (passage.count('trial', 'renew', 'subscription') > passage.count(topic) ||
-      passage.before(term, ['cancel'], 3));
   const isDenied =
     /\b(?:no|not|non)[\s-](?:\w+ or )?$/i.test(passage.leadUp(subject)) &&
     !/after\s$/i.test(passage.leadUp(term));
@@ -99,7 +131,7 @@ export function lengthCandidate(facts: Facts, term: LengthMention): Candidate | 
     [topic === 'return' && passage.count('warranty') <= passage.count('return', 'refund') + 1, 0.8],
     [cue === 'refund' || cue === 'cover', -0.6],
     [rival, ownsLength ? -2.5 : -0.6],
-    [isSmallPrint, -1.8],
+    [topic !== 'charge' && passage.before(term, ['cancel'], 3), -1.8],
     [isDenied, -2.5],
     [topic !== 'return' && !passage.isTerse && isPitched(passage, term), -2.5],
     [passage.after(subject, ['over'], 4), -3],

@@ -84,6 +84,11 @@ function purposeOf(passage: Passage, span: Span): Use {
     !/(?:for|in|with) $/i.test(passage.leadUp(span))
   )
     return 'period';
+  if (
+    /^ (?:from )?today/i.test(passage.sequel(span)) &&
+    passage.before(span, ['ends', 'renew', 'charge'], 2)
+  )
+    return 'ahead';
   if (use !== 'notice' && /business|working/i.test(words)) return 'wait';
   return use ?? (/ more /i.test(words) ? 'ahead' : 'term');
 }

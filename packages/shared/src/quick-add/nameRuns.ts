@@ -28,9 +28,9 @@ export const unshouted = (name: string): string =>
         /[AEIOUY]/.test(word) ? capitalised(word.toLowerCase()) : word,
       );
 
-/** The span's words, with the plus of "Disney+". */
+/** The span's words, with the end of "Disney+" or "O2". */
 export const nameAt = (passage: Passage, span: Span): string =>
-  passage.textOf(span) + (passage.sequel(span).startsWith('+') ? '+' : '');
+  passage.textOf(span) + (/^(?:\+|\d\b)/.exec(passage.sequel(span))?.[0] ?? '');
 
 /** The runs of neighboring words for which `holds` is true, parted wherever `joins` isn't. */
 export function runsOf(

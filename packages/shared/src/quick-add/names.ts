@@ -30,7 +30,11 @@ function doubts(passage: Passage, isPurchase: boolean) {
       [run.first > 0 && passage.sequel(run).startsWith(':') && run.before.length === 0, -2],
       [run.name.endsWith("'s") && run.first > 0 && passage.word(run.last + 1).joined, -1],
       [run.name.length < 2 || isAside(passage, run), -4],
-      [run.before.includes('greets') || /(?:^|\n)To: $/.test(passage.leadUp(run)), -6],
+      [
+        (run.before.includes('greets') && !passage.sequel(run).startsWith(':')) ||
+          /(?:^|\n)To: $/.test(passage.leadUp(run)),
+        -6,
+      ],
       [/\bbank\b/i.test(run.name), -5],
       [
         !isPurchase && /^(?:Apple|Google)(?: (?:Distribution|Canada|Services).*)?$/i.test(run.name),
@@ -51,18 +55,28 @@ function senderSigns(passage: Passage, runs: NameRun[]) {
   for (const { head } of runs) mentions.set(head, (mentions.get(head) ?? 0) + 1);
   return (run: NameRun) => {
     const [leadUp, sequel] = [passage.leadUp(run), passage.sequel(run)];
-    const isHeading = /^\+?(?:[:\]\n]| [#*-])/.test(sequel) || !/[a-z]/.test(passage.textOf(run));
+    const isHeading =
+      /^[+\d]?(?:[:\]\n]| [#*-])/.test(sequel) || !/[a-z]/.test(passage.textOf(run));
     return weigh(
       [true, 1 / (1 + run.first / 20)],
       [true, Math.min(2, (mentions.get(run.head) ?? 1) - 1)],
       [run.before.includes('leads'), 3],
-      [run.before.includes('hints'), 1],
+      [run.before.includes('hints'), /(?:from|with|at) $/i.test(leadUp) ? 1.6 : 1],
       [run.after.includes('follows'), 1.5],
       [run.after.includes('company') || /©[\d\s-]*$/.test(leadUp), 1.5],
       [/(?:^|\n)From: "?$/.test(leadUp), 3],
-      [run.first === 0 || /^The $/i.test(leadUp), isHeading ? 3.5 : 0.5],
+      [
+        run.first === 0 ||
+          /^The $/i.test(leadUp) ||
+          (run === runs[0] && run.first <= 3 && sequel.startsWith('\n')),
+        isHeading ? 3.5 : 0.5,
+      ],
       [run.last > run.first, 0.5],
-      [/(?:[.!] ?-|\n-?) ?$/.test(leadUp) && sequel.length < 3, 2.5],
+      [
+        /(?:[.!] ?-|\n-?) ?$/.test(leadUp) &&
+          /^(?: (?:Customer|Team|Support).{0,9})?\W?$/.test(sequel),
+        3,
+      ],
       [run.head.length > 2 && hosts.includes(run.head.replace("'", '')), 2.5],
       [/^[A-Z][a-z]+[A-Z]/.test(run.name), 0.8],
       [passage.cuesAt(run.first).includes('service'), 2.5],
@@ -75,6 +89,7 @@ function thingSigns(passage: Passage, run: NameRun, isPurchase: boolean) {
   const leadUp = passage.leadUp(run);
   return weigh(
     [/\b(?:your(?: new)?|free|trial of|subscription to) $/i.test(leadUp) && run.first < 50, 2],
+    [!isPurchase && run.first < 30 && passage.cuesAt(run.first).includes('service'), 1.5],
     [/(?:^|\n)(?:App|App Store|Subscription|Service|Item\s+Price):?\s+$/i.test(leadUp), 4],
     [
       isPurchase &&

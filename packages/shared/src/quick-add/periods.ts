@@ -1,6 +1,7 @@
 import { addDays, lengthBetween, type IsoDate, type Length } from '../calendar';
 import { UNIT_WORDS, type LengthMention } from './lengths';
 import type { Passage, Span } from './passage';
+import type { Cue } from './vocabulary';
 
 export type PeriodMention = Span & { length: Length };
 
@@ -16,6 +17,7 @@ const ADVERBS: [names: string, length: Length][] = [
 const PERIOD_WORDS = new Map(
   ADVERBS.flatMap(([names, length]) => names.split(' ').map((name) => [name, length] as const)),
 );
+const BILLING_CUES: Cue[] = ['subscription', 'renew', 'plan', 'service', 'charge', 'paid', 'trial'];
 /** What follows a price in "9.99/mo", "£30 p/m", "£30pm" and "$99 p.a.". */
 const PER_UNIT =
   /^(?: ?[A-Z]{3})?(?: ?\/ ?(?:user|seat))?(?: ?\/ ?([a-z]+)| ?p[/.]?([mwa])| (?:for the (?:next |coming )?)?(mo|month|yr|year|wk|week|quarter))\b/i;
@@ -27,10 +29,12 @@ export function findPeriods(
   prices: Span[],
 ): PeriodMention[] {
   const adverbs = passage.where(PERIOD_WORDS).map(({ value, ...span }): PeriodMention => {
-    const prefix = passage.word(span.first - 1).lower;
-    if (/^(?:half|semi|six)$/.test(prefix))
-      return { ...span, length: { count: 6, unit: 'months' } };
-    return { ...span, length: prefix === 'bi' ? { ...value, count: 2 } : value };
+    const prefix = /\b(half|semi|six|6|bi)[ -]$/i.exec(passage.leadUp(span))?.[1]?.toLowerCase();
+    // The 6 of "$6 monthly" is the price.
+    if (!prefix || prices.at(-1)?.first === span.first - 1 || /[^\s]6 $/.test(passage.leadUp(span)))
+      return { ...span, length: value };
+    const length: Length = prefix === 'bi' ? { ...value, count: 2 } : { count: 6, unit: 'months' };
+    return { first: span.first - 1, last: span.last, length };
   });
   const suffixes = prices.flatMap((price) => {
     const [written = '', slashed, initial, bare] = PER_UNIT.exec(passage.sequel(price)) ?? [];
@@ -43,15 +47,28 @@ export function findPeriods(
       : [];
   });
   const setDays = passage
-    .matches(/\b[Ee]very (?:[A-Za-z]{3,6}(day)|\d\d?(?:st|nd|rd|th)(?! [wmy]))\b/g)
+    .matches(
+      /\b[Ee]very (?:[A-Za-z]{3,6}(day)|\d\d?(?:st|nd|rd|th)(?! [wmy]))\b|\b(?:first|\d\d?[a-z]{2}) of the month/g,
+    )
     .map(({ match, ...span }): PeriodMention => ({
       ...span,
       length: { count: 1, unit: match[1] ? 'weeks' : 'months' },
     }))
     .filter((span) => prices.some((price) => passage.steps(price, span) <= 2));
-  return [...adverbs, ...suffixes, ...setDays, ...lengths.filter(({ use }) => use === 'period')]
-    .filter(({ length }) => length.unit !== 'days' || length.count > 1)
-    .sort((a, b) => a.first - b.first);
+  return (
+    [...adverbs, ...suffixes, ...setDays, ...lengths.filter(({ use }) => use === 'period')]
+      .filter(({ length }) => length.unit !== 'days' || length.count > 1)
+      // "New episodes every week" is no billing period.
+      .filter(
+        (period) =>
+          passage.isTerse ||
+          adverbs.includes(period) ||
+          prices.some((price) => passage.steps(price, period) <= 12) ||
+          passage.near(period, BILLING_CUES, 10) ||
+          /frequency:?\s+(?:every )?$/i.test(passage.leadUp(period)),
+      )
+      .sort((a, b) => a.first - b.first)
+  );
 }
 
 /** The whole months or years in a range such as "Jan 7 - Feb 7" or "Jan 7 - Feb 6". */

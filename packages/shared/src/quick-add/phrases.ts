@@ -34,7 +34,11 @@ export function phraseFinder<Meaning extends string>(vocabulary: Record<Meaning,
 
   function longestAt(words: readonly Word[], first: number) {
     let longest: Phrase<Meaning> | undefined;
-    let branch = root.next.get(words[first]?.lower ?? '');
+    const opening = words[first]?.lower ?? '';
+    // "Your trial's nearly up" has the word "trial".
+    let branch = root.next.get(
+      opening.endsWith("'s") && !root.next.has(opening) ? opening.slice(0, -2) : opening,
+    );
     for (let last = first; branch; last++) {
       if (branch.meanings.length > 0) longest = { first, last, meanings: branch.meanings };
       const word = words[last + 1];

@@ -45,7 +45,7 @@ function looksLikeMoney(passage: Passage, span: Span, taken: Span[]) {
     !/^ ?pm\b/.test(sequel)
   )
     return false;
-  if (/[.,]\d\d$/.test(passage.textOf(span))) return true;
+  if ((passage.isTerse ? /[.,]\d\d$|,/ : /[.,]\d\d$/).test(passage.textOf(span))) return true;
   if (!passage.isTerse || !/[ (]$/.test(passage.leadUp(span)) || /^[a-z]| pm/i.test(sequel))
     return false;
   // A whole number is part of the name ("Office 365") until the line has moved on from that.

@@ -21,9 +21,10 @@ const MONTHS = new Map(
     .split(/\s+/)
     .map((name) => [name, name]),
 );
-const NUMERIC = /\b\d{1,4}(?:([/.-])\d\d?\1\d{1,4}|\/\d\d?)(?![\d/%]|[.,-]\d+\b(?![/.]\d))/g;
-const DAY_BEFORE = /(?:^|[^\d$£€₹#.,:/])(\d\d?)(?:st|nd|rd|th)?(?:\sof\s|[\s/-]?)$/i;
+const NUMERIC = /(?<!\d)\d{1,4}(?:([/.-])\d\d?\1\d{1,4}|\/\d\d?)(?![\d/%]|[.,-]\d+\b(?![/.]\d))/g;
+const DAY_BEFORE = /(?:^|[^\d$£€₹#.,:/])(\d\d?)(?:st|nd|rd|th)?(?:\sof\s|\. |[\s/-]?)$/i;
 const DAY_AFTER = /^\.?[\s/-]{0,2}(\d\d?)(?:st|nd|rd|th)?(?![\da-z%]|[.:]\d)/i;
+const LAST_DAY = /^(?:-| to )(\d\d?)(?=[,.)]?(?:$|\n| [^\dap]| 20\d\d))/;
 const YEAR_AFTER =
   /^\.?(?:,?[\s/-]{0,2}(20\d\d)|(?:,? ?'|[ /-]?)(\d\d))(?![\da-z%]|[.:]\d|\/[a-z])/i;
 
@@ -75,7 +76,11 @@ function namedStretches(passage: Passage, lengths: Span[], today: IsoDate) {
     const day = (before ?? after)?.[1];
     if (!day || (month.value === 'may' && /^ (?:be|not|have|apply|take|vary)\b/i.test(sequel)))
       return [];
-    const dayLength = after?.[0].length ?? 0;
+    // Of "March 10-24", the last day is the one that matters.
+    const range = after && LAST_DAY.exec(sequel.slice(after[0].length));
+    const lastDay =
+      range && Number(range[1]) > Number(day) && !after?.[0].startsWith('-') ? range : null;
+    const dayLength = (after?.[0].length ?? 0) + (lastDay?.[0].length ?? 0);
     const [written = '', long, short] = YEAR_AFTER.exec(sequel.slice(dayLength)) ?? [];
     const hasShortYear =
       short &&
@@ -84,7 +89,7 @@ function namedStretches(passage: Passage, lengths: Span[], today: IsoDate) {
     const year = long ?? (hasShortYear ? `20${short}` : '');
     const from = before ? start - before[0].length + before[0].indexOf(day) : start;
     const span = passage.spanOf(from, end + dayLength + (year ? written.length : 0));
-    return { ...span, stretch: `${day} ${month.value} ${year}` };
+    return { ...span, stretch: `${lastDay?.[1] ?? day} ${month.value} ${year}` };
   });
 }
 

@@ -6,7 +6,16 @@ import type { DateMention } from './printedDates';
 
 // Chrono would count these in the process's zone, which Hermes lets go stale.
 const DAYS_AWAY = new Map(
-  Object.entries({ yesterday: -1, today: 0, tonight: 0, tomorrow: 1, tmrw: 1, tmr: 1, tomoz: 1 }),
+  Object.entries({
+    yesterday: -1,
+    night: -1,
+    today: 0,
+    tonight: 0,
+    tomorrow: 1,
+    tmrw: 1,
+    tmr: 1,
+    tomoz: 1,
+  }),
 );
 const WEEKDAYS = new Map(
   [
@@ -20,7 +29,8 @@ const WEEKDAYS = new Map(
   ].flatMap((names, weekday) => names.split(' ').map((name) => [name, weekday] as const)),
 );
 const DIRECTIONS = new Map(Object.entries({ last: -1, next: 1 }));
-const DAY_OF_MONTH = /\b(\d\d?)(?:st|nd|rd|th)\b|\bend of (?:the |this )?month/g;
+const DAY_OF_MONTH =
+  /\b(?:(\d\d?)(?:st|nd|rd|th|ST|ND|RD|TH)\b|(first|end|last day)(?= of (?:the |this |each |every |next )?month))/g;
 
 const mention = ({ first, last }: Span, date: IsoDate, pastDate = date): DateMention => ({
   first,
@@ -32,6 +42,17 @@ const mention = ({ first, last }: Span, date: IsoDate, pastDate = date): DateMen
 
 const moved = (from: IsoDate, { count, unit }: Length, direction: number) =>
   addLength(from, { count: count * direction, unit });
+
+function nearDays(passage: Passage, from: IsoDate) {
+  return passage.where(DAYS_AWAY).flatMap((span) => {
+    const leadUp = passage.leadUp(span);
+    if (passage.word(span.first).lower === 'night' && !/last $/i.test(leadUp)) return [];
+    return mention(
+      span,
+      addDays(from, span.value * (/\bday (?:after|before) $/i.test(leadUp) ? 2 : 1)),
+    );
+  });
+}
 
 /** "Sun hat", "Sunday Times" and "Black Friday" name no day. */
 function isInName(passage: Passage, span: Span) {
@@ -70,13 +91,13 @@ function daysOfMonth(passage: Passage, from: IsoDate) {
     const isDay =
       /(?:\b(?:the|on|every)|day,?) $/i.test(passage.leadUp(span)) ||
       passage.before(span, ['ends', 'until', 'renew', 'charge', 'bought'], 1) ||
-      /^ of (?:each|every|the|next) month/i.test(sequel);
+      /^ (?:of (?:\w+ )?|each |every )month/i.test(sequel);
     if (
       !isDay ||
       /^ (?:floor|st|street|ave|gen|year|month|time|anniversary|birthday)\b/i.test(sequel)
     )
       return [];
-    const day = Number(span.match[1] ?? 31);
+    const day = span.match[2] === 'first' ? 1 : Number(span.match[1] ?? 31);
     const months = addMonths(from, 0, day) < from || /^ (?:of )?next month/i.test(sequel) ? 1 : 0;
     const date = addMonths(from, months, day);
     return day >= 1 && day <= 31
@@ -92,7 +113,7 @@ export function findRelativeDates(
   from: IsoDate,
 ): DateMention[] {
   return [
-    ...passage.where(DAYS_AWAY).map((span) => mention(span, addDays(from, span.value))),
+    ...nearDays(passage, from),
     ...weekdays(passage, from),
     ...daysOfMonth(passage, from),
     ...lengths

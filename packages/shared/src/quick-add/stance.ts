@@ -1,5 +1,6 @@
 import type { LengthMention } from './lengths';
 import { wordAt, type Passage, type Span } from './passage';
+import type { Price } from './prices';
 import type { Cue } from './vocabulary';
 
 const YOUR = new Map([['your', true]]);
@@ -35,7 +36,7 @@ export function isPitched(passage: Passage, span: Span): boolean {
   return (
     pitch !== undefined &&
     (!passage.word(pitch.first).joined ||
-      /\b(?:and|or|can|also|now|to) $/i.test(passage.leadUp(pitch)))
+      /(?:\b(?:and|or|can|also|now|to)|:) $/i.test(passage.leadUp(pitch)))
   );
 }
 
@@ -43,9 +44,7 @@ export function isPitched(passage: Passage, span: Span): boolean {
 function hasLiveTrial(passage: Passage, lengths: LengthMention[], recurs: boolean): boolean {
   const freeSpells = passage
     .all('free')
-    // After a renewal has been announced, something free is an extra.
-    .filter(({ first }) => first < Math.max(20, passage.all('renew')[0]?.first ?? Infinity))
-    .filter((free) => !passage.near(free, ['return', 'warranty'], 3))
+    .filter((free) => !passage.near(free, ['return', 'warranty'], recurs ? 3 : 8))
     .filter(
       (free) =>
         passage.after(free, ['ends', 'until'], 3) ||
@@ -55,8 +54,11 @@ function hasLiveTrial(passage: Passage, lengths: LengthMention[], recurs: boolea
             length.use !== 'period' && length.use !== 'wait' && passage.steps(free, length) <= 5,
         ),
     );
+  // Once a renewal is announced, a trial is someone else's unless the text says otherwise.
+  const renewal = Math.max(20, passage.all('renew')[0]?.first ?? Infinity);
   return [...passage.all('trial'), ...freeSpells].some(
     (trial) =>
+      (trial.first < renewal || !/\ban? [^.\n]*$/i.test(passage.leadUp(trial))) &&
       !passage.before(trial, ['over'], 2) &&
       (!passage.after(trial, ['over'], 4) ||
         /\b(?:once|when|after) /i.test(passage.leadUp(trial))) &&
@@ -84,14 +86,33 @@ const isCancelled = (passage: Passage): boolean =>
     .some((span) => !/\b(?:if|unless|until|once|when|be)\b[^.]*$/i.test(passage.leadUp(span)));
 
 /** Where the owner stands, going by the text as a whole. */
-export const findStance = (
+export function findStance(
   passage: Passage,
   lengths: LengthMention[],
-  hasRecurringPrice: boolean,
-) => ({
-  hasRecurringPrice,
-  hasLiveTrial: hasLiveTrial(passage, lengths, hasRecurringPrice),
-  isAdvert: isAdvert(passage),
-  isCancelled: isCancelled(passage),
-  isRefunded: passage.all('refunded').some((span) => !/^ request/i.test(passage.sequel(span))),
-});
+  prices: Price[],
+  periods: Span[],
+) {
+  const hasRecurringPrice = prices.some(
+    (price) =>
+      price.amount > 0 &&
+      periods.some((period) => passage.steps(price, period) <= 4) &&
+      !isAside(passage, price),
+  );
+  // Nothing to pay now and a price later is a trial, whatever it is called.
+  const isUnpaidYet =
+    hasRecurringPrice &&
+    prices.some(
+      (price) =>
+        price.amount === 0 &&
+        (/(?:today|now|total|paid)\b.{0,12}$|for \W$/i.test(passage.leadUp(price)) ||
+          /^.{0,4} (?:today|now|due|for|until)/i.test(passage.sequel(price))) &&
+        !passage.before(price, ['part'], 2),
+    );
+  return {
+    hasRecurringPrice,
+    hasLiveTrial: isUnpaidYet || hasLiveTrial(passage, lengths, hasRecurringPrice),
+    isAdvert: isAdvert(passage),
+    isCancelled: isCancelled(passage),
+    isRefunded: passage.all('refunded').some((span) => !/^ request/i.test(passage.sequel(span))),
+  };
+}

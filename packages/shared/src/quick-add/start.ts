@@ -1,6 +1,6 @@
 import { daysBetween, type IsoDate } from '../calendar';
 import { best } from './best';
-import { isLabelled, type LabelledDate } from './dates';
+import { isLabelled, isToCome, type LabelledDate } from './dates';
 import type { Facts } from './facts';
 import type { Span } from './passage';
 import type { Cue } from './vocabulary';
@@ -34,20 +34,21 @@ function dayLabelled(facts: Facts, ...cues: Cue[]): IsoDate | undefined {
 
 /** The day of the purchase, payment or sign-up, if the text gives one. */
 export function statedStart(facts: Facts): IsoDate | undefined {
-  const { dates, today, written } = facts;
-  // A till prints its date with no label.
-  const bare = dates.find(
+  const { passage, dates, today, written } = facts;
+  const isWhole = (date: LabelledDate) =>
+    passage.isTerse || /\d\D+\d+\D+\d|[a-z]/i.test(passage.textOf(date));
+  // A till prints its date with no label, and people write "kettle last Saturday".
+  const bare = dates.filter(
     (date) =>
-      date.isPrinted &&
-      date.date <= today &&
       (date.label?.steps ?? Infinity) > 3 &&
-      /\d\D+\d+\D+\d|[a-z]/i.test(facts.passage.textOf(date)),
+      isWhole(date) &&
+      (date.isPrinted ? !isToCome(date, today) : date.date < today),
   );
   return [
     dayLabelled(facts, 'bought', 'paid'),
     dayLabelled(facts, 'starts'),
     written === today ? undefined : written,
-    bare?.date,
+    (bare.find(({ isPrinted }) => isPrinted) ?? bare[0])?.pastDate,
     dayLabelled(facts, 'delivery'),
     dayLabelled(facts, 'charge'),
   ].find((day) => day !== undefined && day <= today);
@@ -58,8 +59,12 @@ export function startOf(facts: Facts, length: Span): IsoDate | undefined {
   const { passage, dates, written } = facts;
   const from = passage.after(length, ['starts'], 6);
   const named = from && dates.find(({ first }) => first > from.last && first - from.last <= 2);
-  if (named && !facts.prices.some(({ first }) => first > length.last && first < named.first))
-    return dayMeant(facts, named);
+  if (named && !facts.prices.some(({ first }) => first > length.last && first < named.first)) {
+    // "From Monday" looks back.
+    return named.isPrinted || passage.word(from.first).lower !== 'from'
+      ? dayMeant(facts, named)
+      : named.pastDate;
+  }
 
   const event = passage.after(length, ['delivery', 'shipping', 'bought'], 12);
   // "From installation" points at "Installed on", which begins with the same letters.

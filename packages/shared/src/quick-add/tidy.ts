@@ -11,10 +11,15 @@ function repairMisreading(word: string): string {
   ) {
     return word.replace(/[OoIlSB]/g, (letter) => DIGIT_FOR[letter] ?? letter);
   }
-  if (/^[A-Z]*[A-Z015l][A-Z]+(?:[015l][A-Z]*)?[:.,]?$/.test(word) && /^\D.{3}|^0../.test(word)) {
+  if (
+    /^[A-Z]*[A-Z015l][A-Z]+(?:[015l][A-Z]*)?[:.,]?$/.test(word) &&
+    /^\D.{3}|^0..|^.0./.test(word)
+  ) {
     return word.replace(/[015l]/g, (digit) => LETTER_FOR[digit] ?? digit);
   }
-  return word.replace(/^([A-Za-z]+)0(?=[a-z]+\W?$)/, '$1o');
+  return word
+    .replace(/^([A-Za-z]+)0(?=[a-z]+\W?$)/, '$1o')
+    .replace(/^([A-Z][a-z]+)1(?=y?:?$)/, '$1l');
 }
 
 /** The same words, without the differences that come from how they were copied. */
@@ -32,6 +37,7 @@ export const tidy = (text: string): string =>
       /([a-z\d])(?=(?:Price|Total|Plan|Date|Amount|Next|Your|Trial|Renew|Order|Return)[a-z]*[ :])/g,
       '$1\n',
     )
+    .replace(/(\d) ?\/ ?(\d\d?) ?\/ ?(?=\d\d)/g, '$1/$2/')
     .split('\n')
     .map((line) =>
       line

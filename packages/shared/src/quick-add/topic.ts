@@ -10,14 +10,17 @@ export type Topic = 'charge' | 'return' | 'warranty';
 const CUES: Record<Topic, { sure: Cue[]; leaning: Cue[] }> = {
   charge: {
     sure: ['trial', 'subscription', 'renew'],
-    leaning: ['charge', 'cancel', 'free', 'plan', 'service'],
+    leaning: ['charge', 'cancel', 'plan', 'service'],
   },
   return: { sure: ['return'], leaning: ['refund'] },
   warranty: { sure: ['warranty'], leaning: ['cover'] },
 };
 const TOPICS = Object.keys(CUES) as Topic[];
 
-export const TOPIC_CUES = TOPICS.flatMap((topic) => [...CUES[topic].sure, ...CUES[topic].leaning]);
+export const TOPIC_CUES: Cue[] = [
+  'free',
+  ...TOPICS.flatMap((topic) => [...CUES[topic].sure, ...CUES[topic].leaning]),
+];
 
 const mentionsOf = ({ passage, hasLiveTrial, hasRecurringPrice }: Facts, topic: Topic) =>
   passage.count(...CUES[topic].sure) ||
@@ -42,9 +45,10 @@ export function topicAround(facts: Facts, span: Span) {
     );
   const votes = TOPICS.map((topic) => {
     const { sure, leaning } = CUES[topic];
+    const free = topic === 'charge' && facts.hasLiveTrial ? 0.8 * pull(['free']) : 0;
     return {
       topic,
-      strength: Math.max(pull(sure), 0.5 * pull(leaning)) + prominence(facts, topic),
+      strength: Math.max(pull(sure), free, 0.5 * pull(leaning)) + prominence(facts, topic),
     };
   });
   return best(votes, ({ strength }) => strength, 0);
@@ -54,13 +58,20 @@ export function topicAround(facts: Facts, span: Span) {
 export const textDoubt = (facts: Facts, topic: Topic): number =>
   weigh(
     [facts.isAdvert, -3],
+    // A subscription's refund terms are small print.
+    [
+      topic !== 'charge' &&
+        mentionsOf(facts, 'charge') + Number(facts.hasLiveTrial && facts.hasRecurringPrice) >
+          mentionsOf(facts, topic),
+      -1.5,
+    ],
     [
       topic === 'return' &&
         mentionsOf(facts, topic) === 0 &&
         facts.passage.all('refund').every((span) => /\bno $/i.test(facts.passage.leadUp(span))),
       -1,
     ],
-    [topic === 'return' && facts.isRefunded, -2],
+    [topic === 'return' && (facts.isRefunded || facts.isCancelled), -2],
     [
       facts.passage.count('unrelated') > 0 &&
         facts.periods.length === 0 &&

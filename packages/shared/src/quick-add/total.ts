@@ -69,8 +69,8 @@ export function chooseTotal({ passage, prices }: Facts): Price | undefined {
         [at(index) === at(index + 1) - at(index + 2), 2],
         [at(index + 1) > 0 && at(index) + at(index + 1) === at(index + 2), -2],
         [at(index) === at(index + 1), 1.5],
-        [at(index) === largest, 1],
-        [passage.after(price, ['perk'], 1) ?? passage.after(price, ['part'], 2), -2.5],
+        [at(index) === largest, prices.length === 1 ? 3 : 1],
+        [passage.after(price, ['perk'], 1) ?? passage.after(price, ['part'], 2), -3.5],
         [isPitched(passage, price), -2],
       );
     },
