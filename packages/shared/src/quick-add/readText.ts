@@ -6,15 +6,18 @@ import { isPeriod, periodOf, type Period } from '../period';
 import { Refusal } from '../refusal';
 import { fitsIn, shorten } from '../text';
 import { counted } from '../words';
-import { chooseCharge, choosePeriod } from './charge';
-import { chooseDeadline, type Deadline } from './deadline';
-import { findLink, findReference, quoteOf } from './details';
-import { findFacts, type Facts, type TextContext } from './facts';
-import { findNames } from './names';
-import { isBilledByApple, lastDayToCancel } from './notice';
-import { billedLength } from './periods';
-import { statedStart } from './start';
-import { chooseTotal } from './total';
+import { choosePeriod } from './choose/billingPeriod';
+import { chooseCharge } from './choose/charge';
+import { chooseDeadline, type Deadline } from './choose/deadline';
+import { isBilledByApple, lastDayToCancel } from './choose/notice';
+import { chooseLink } from './choose/pageLink';
+import { quoteOf } from './choose/quote';
+import { chooseReference } from './choose/reference';
+import { statedStart } from './choose/start';
+import { chooseTotal } from './choose/total';
+import { findFacts, type Facts, type TextContext } from './find/facts';
+import { billedLength } from './find/periods';
+import { findNames } from './names/names';
 
 export type { TextContext };
 
@@ -51,16 +54,14 @@ function periodFrom(length: Length | undefined): Period | null {
 
 function chargeTerms(facts: Facts, deadline: Deadline) {
   const { type, stated, charge = stated } = deadline;
-  const price = chooseCharge(facts, charge, type === 'trial');
+  const price = chooseCharge(facts, charge.words, type === 'trial');
   const range = type === 'renewal' ? facts.dates.find(({ rangeStart }) => rangeStart) : undefined;
-  const period = choosePeriod(facts, price ?? charge, type === 'trial')?.length;
+  const period = choosePeriod(facts, price ?? charge.words, type === 'trial')?.length;
   return {
     ...lastDayToCancel(facts, deadline),
     price,
-    period: periodFrom(
-      period ?? (range?.rangeStart ? billedLength(range.rangeStart, range.date) : undefined),
-    ),
-    link: isBilledByApple(facts) ? APP_STORE_SUBSCRIPTIONS : findLink(facts.passage, type),
+    period: periodFrom(period ?? (range && billedLength(range))),
+    link: isBilledByApple(facts) ? APP_STORE_SUBSCRIPTIONS : chooseLink(facts.passage, type),
   };
 }
 
@@ -69,7 +70,7 @@ const purchaseTerms = (facts: Facts, deadline: Deadline | null) => ({
   noticeDays: 0,
   price: chooseTotal(facts),
   period: null,
-  link: deadline && findLink(facts.passage, deadline.type),
+  link: deadline && chooseLink(facts.passage, deadline.type),
 });
 
 /** Reads a pasted e-mail, message or receipt, or a typed line. */
@@ -103,7 +104,7 @@ export function readText(text: string, context: TextContext): Reading {
     currency:
       (price && (price.currency ?? facts.prices.find(({ currency }) => currency)?.currency)) ??
       null,
-    reference: findReference(facts.passage, type, [...facts.dates, ...facts.prices]),
+    reference: chooseReference(facts, type),
     quote: deadline && quoteOf(facts.passage, deadline.stated),
   };
 }
