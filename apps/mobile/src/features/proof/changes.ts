@@ -23,7 +23,8 @@ export const renameAttachment = (services: Services, id: string, typed: string):
 export const deleteAttachment = (services: Services, id: string): Promise<void> =>
   services.change(async () => {
     const { files } = services.device;
-    const { localPath } = await requireAttachment(services, id);
+    const attachment = await readAttachment(services.db, id);
+    if (!attachment) return;
     await services.db.commit([dropAttachment(id)]);
-    await discard(files, [absolutePath(files, localPath)]);
+    await discard(files, [absolutePath(files, attachment.localPath)]);
   });

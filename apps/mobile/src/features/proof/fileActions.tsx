@@ -63,7 +63,7 @@ const quickLook = (services: Services, file: ProofFile) =>
 export const fileActions = (services: Services, file: ProofFile) =>
   ({
     quickLook: {
-      label: 'Open in Quick Look',
+      label: 'Quick Look',
       icon: 'eye-outline',
       onPress: () => quickLook(services, file),
     },
