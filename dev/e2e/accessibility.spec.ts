@@ -13,19 +13,34 @@ async function seriousViolations(page: Page) {
 /** Controls with no name or no room for a thumb. The date picker is the system's on a phone. */
 const poorControls = (page: Page) =>
   page
-    .locator('#app :is(button, input, textarea, [role=radio], [role=checkbox], [role=switch], [role=tab]):not(.date-picker *)')
+    .locator(
+      '#app :is(button, input, textarea, [role=radio], [role=checkbox], [role=switch], [role=tab]):not(.date-picker *)',
+    )
     .filter({ visible: true })
     .evaluateAll((controls: HTMLElement[]) =>
       controls
-        .filter(({ ariaLabel, offsetWidth, offsetHeight }) => !ariaLabel || Math.min(offsetWidth, offsetHeight) < 44)
-        .map(({ ariaLabel, offsetWidth, offsetHeight }) => `${ariaLabel}: ${offsetWidth} x ${offsetHeight}`),
+        .filter(
+          ({ ariaLabel, offsetWidth, offsetHeight }) =>
+            !ariaLabel || Math.min(offsetWidth, offsetHeight) < 44,
+        )
+        .map(
+          ({ ariaLabel, offsetWidth, offsetHeight }) =>
+            `${ariaLabel}: ${offsetWidth} x ${offsetHeight}`,
+        ),
     );
 
 for (const colorScheme of ['light', 'dark'] as const) {
   test.describe(colorScheme, () => {
-    test.use({ colorScheme, viewport: { width: 375, height: 667 }, permissions: ['clipboard-read', 'clipboard-write'] });
+    test.use({
+      colorScheme,
+      viewport: { width: 375, height: 667 },
+      permissions: ['clipboard-read', 'clipboard-write'],
+    });
     for (const { name, walk } of tours) {
-      test(`${name}: axe finds nothing serious, and every control has a name and 44 pt`, async ({ page, phone }) => {
+      test(`${name}: axe finds nothing serious, and every control has a name and 44 pt`, async ({
+        page,
+        phone,
+      }) => {
         test.slow();
         await walk(phone, async (stop) => {
           expect.soft(await seriousViolations(page), stop).toEqual([]);

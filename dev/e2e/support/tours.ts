@@ -5,7 +5,8 @@ import { drag, named, save, shown, startAdding, tap } from './screens';
 /** Called at each screen, sheet and state, once it has settled. */
 type Stop = (name: string) => Promise<void>;
 
-const LONGEST_TITLE = 'Extended warranty for the front-loading washing machine in the basement, with parts, labor and two visits every year too';
+const LONGEST_TITLE =
+  'Extended warranty for the front-loading washing machine in the basement, with parts, labor and two visits every year too';
 
 const CONFIRMATION = `Welcome to Reelhouse Plus!
 Your free trial ends on June 15, 2027. After that you'll pay $17.99/month.
@@ -111,7 +112,14 @@ const TOURS: Record<string, (guided: ReturnType<typeof guide>) => Promise<void>>
     const photo = await receipt(page, 'Receipt.jpg', 600, 900);
     const text = (name: string) => ({ name, buffer: Buffer.from(CONFIRMATION) });
     const pages = [1, 2, 3, 4, 5, 6, 7].map((number) => ({ ...photo, name: `Page ${number}.jpg` }));
-    await attach(phone, 'Files', [photo, fixture('terms.pdf'), fixture('locked.pdf'), text('Confirmation of the order, as it came.txt'), text('Lost.eml'), ...pages]);
+    await attach(phone, 'Files', [
+      photo,
+      fixture('terms.pdf'),
+      fixture('locked.pdf'),
+      text('Confirmation of the order, as it came.txt'),
+      text('Lost.eml'),
+      ...pages,
+    ]);
     await stop('left-out', "Couldn't attach 2 files");
     await loseFiles(page, '.eml');
     await phone.relaunch();
@@ -167,7 +175,9 @@ const TOURS: Record<string, (guided: ReturnType<typeof guide>) => Promise<void>>
     await page.getByRole('dialog', { name: 'Delete this deadline?' }).getByLabel('Delete').click();
     await tap(page, 'Settings');
 
-    await phone.chooseFiles(named(page, 'Import CSV'), [{ name: 'Camping.csv', buffer: Buffer.from(SHEET) }]);
+    await phone.chooseFiles(named(page, 'Import CSV'), [
+      { name: 'Camping.csv', buffer: Buffer.from(SHEET) },
+    ]);
     await stop('csv', 'Import 2 deadlines');
     await scrollToEnd();
     await stop('csv-end', 'Import 2 deadlines');
