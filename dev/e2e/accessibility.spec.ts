@@ -1,33 +1,35 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { expect, test } from './support/test';
-import { tours } from './support/tours';
+import { runScenario, SCENARIO_NAMES } from './support/uiScenarios';
 
-async function seriousViolations(page: Page) {
+const MIN_TARGET_SIZE = 44;
+// Excludes the date picker stand-in, which is a system control on iOS.
+const CONTROL_SELECTOR =
+  '#app :is(button, input, textarea, [role=radio], [role=checkbox], [role=switch], [role=tab]):not(.date-picker *)';
+
+async function findAxeViolations(page: Page) {
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
 }
 
-/** Controls with no name or no room for a thumb. The date picker is the system's on a phone. */
-const poorControls = (page: Page) =>
-  page
-    .locator(
-      '#app :is(button, input, textarea, [role=radio], [role=checkbox], [role=switch], [role=tab]):not(.date-picker *)',
-    )
+async function findControlViolations(page: Page) {
+  const controls = await page
+    .locator(CONTROL_SELECTOR)
     .filter({ visible: true })
-    .evaluateAll((controls: HTMLElement[]) =>
-      controls
-        .filter(
-          ({ ariaLabel, offsetWidth, offsetHeight }) =>
-            !ariaLabel || Math.min(offsetWidth, offsetHeight) < 44,
-        )
-        .map(
-          ({ ariaLabel, offsetWidth, offsetHeight }) =>
-            `${ariaLabel}: ${offsetWidth} x ${offsetHeight}`,
-        ),
+    .evaluateAll((elements: HTMLElement[]) =>
+      elements.map((element) => ({
+        label: element.ariaLabel,
+        width: element.offsetWidth,
+        height: element.offsetHeight,
+      })),
     );
+  return controls.filter(
+    ({ label, width, height }) => !label || width < MIN_TARGET_SIZE || height < MIN_TARGET_SIZE,
+  );
+}
 
 for (const colorScheme of ['light', 'dark'] as const) {
   test.describe(colorScheme, () => {
@@ -36,15 +38,15 @@ for (const colorScheme of ['light', 'dark'] as const) {
       viewport: { width: 375, height: 667 },
       permissions: ['clipboard-read', 'clipboard-write'],
     });
-    for (const { name, walk } of tours) {
-      test(`${name}: axe finds nothing serious, and every control has a name and 44 pt`, async ({
+    for (const scenarioName of SCENARIO_NAMES) {
+      test(`the ${scenarioName} screens have no accessibility violations`, async ({
         page,
         phone,
       }) => {
         test.slow();
-        await walk(phone, async (stop) => {
-          expect.soft(await seriousViolations(page), stop).toEqual([]);
-          expect.soft(await poorControls(page), stop).toEqual([]);
+        await runScenario(scenarioName, phone, async (stateName) => {
+          expect.soft(await findAxeViolations(page), stateName).toEqual([]);
+          expect.soft(await findControlViolations(page), stateName).toEqual([]);
         });
       });
     }

@@ -3,7 +3,11 @@ import tests from '../playwright.config';
 
 export default defineConfig(tests, {
   testDir: '.',
-  use: { permissions: ['clipboard-read', 'clipboard-write'], deviceScaleFactor: 2 },
+  use: {
+    actionTimeout: 20_000,
+    permissions: ['clipboard-read', 'clipboard-write'],
+    deviceScaleFactor: 2,
+  },
   projects: [
     { name: 'screens', testMatch: 'screens.spec.ts' },
     { name: 'readme', testMatch: 'readme.spec.ts', dependencies: ['screens'] },

@@ -1,24 +1,26 @@
 import { test } from '../e2e/support/test';
-import { tours } from '../e2e/support/tours';
+import { runScenario, SCENARIO_NAMES } from '../e2e/support/uiScenarios';
 
-const SMALL = { width: 375, height: 667 };
-const LARGE = { width: 430, height: 932 };
+const SMALL_VIEWPORT = { width: 375, height: 667 };
+const LARGE_VIEWPORT = { width: 430, height: 932 };
 
-const LOOKS = {
-  'large-light': { viewport: LARGE, colorScheme: 'light', textScale: 1 },
-  'large-dark': { viewport: LARGE, colorScheme: 'dark', textScale: 1 },
-  'small-light': { viewport: SMALL, colorScheme: 'light', textScale: 1 },
-  'small-dark-big-text': { viewport: SMALL, colorScheme: 'dark', textScale: 1.5 },
+const DISPLAY_CONFIGS = {
+  'large-light': { viewport: LARGE_VIEWPORT, colorScheme: 'light', textScale: 1 },
+  'large-dark': { viewport: LARGE_VIEWPORT, colorScheme: 'dark', textScale: 1 },
+  'small-light': { viewport: SMALL_VIEWPORT, colorScheme: 'light', textScale: 1 },
+  'small-dark-large-text': { viewport: SMALL_VIEWPORT, colorScheme: 'dark', textScale: 1.5 },
 } as const;
 
-for (const [look, { textScale, ...options }] of Object.entries(LOOKS)) {
-  test.describe(look, () => {
-    test.use(options);
-    for (const { name, walk } of tours) {
-      test(name, async ({ page, phone }) => {
+for (const [configName, { textScale, ...contextOptions }] of Object.entries(DISPLAY_CONFIGS)) {
+  const outputDirectory = `${import.meta.dirname}/out/${configName}`;
+  test.describe(configName, () => {
+    test.use(contextOptions);
+    for (const scenarioName of SCENARIO_NAMES) {
+      test(scenarioName, async ({ page, phone }) => {
+        test.slow();
         await phone.setTextScale(textScale);
-        await walk(phone, async (stop) => {
-          await page.screenshot({ path: `${import.meta.dirname}/out/${look}/${name}-${stop}.png` });
+        await runScenario(scenarioName, phone, async (stateName) => {
+          await page.screenshot({ path: `${outputDirectory}/${scenarioName}-${stateName}.png` });
         });
       });
     }
