@@ -1,4 +1,4 @@
-import { dotted } from '@betimes/shared/words';
+import { capitalised, listed } from '@betimes/shared/words';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { Button } from '../../src/components/Button';
@@ -15,7 +15,7 @@ import type { ScreenProps } from '../../src/store/routes';
 
 const WORDS = {
   bundle: { title: 'Import bundle', accept: 'Import', saving: 'Importing' },
-  backup: { title: 'Restore backup', accept: 'Restore', saving: 'Restoring' },
+  backup: { title: 'Backup', accept: 'Restore', saving: 'Restoring' },
 };
 
 function Working({ title, fraction }: { title: string; fraction: number }) {
@@ -66,8 +66,8 @@ export function ImportArchiveScreen({ route, navigation }: ScreenProps<'ImportAr
       showToast({ message: 'Bundle imported' });
     } else {
       navigation.goBack();
-      const detail = dotted(...changeLines(summary).map(({ label }) => label));
-      showToast({ message: 'Backup restored', detail });
+      const changeLabels = changeLines(summary).map(({ label }) => label.toLowerCase());
+      showToast({ message: 'Backup restored', detail: capitalised(listed(changeLabels)) });
     }
   }, [stage, isFocused, navigation]);
 

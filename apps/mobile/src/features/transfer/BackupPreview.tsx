@@ -31,13 +31,12 @@ export function BackupPreview(summary: BackupSummary) {
     <>
       <LeadCard tone="calm">
         <Text variant="overline" ink="calm">
-          Backup from
+          Made at {format.time(time)} on
         </Text>
         <Text variant="title" accessibilityRole="header">
           {format.fullDate(date)}
         </Text>
         <Text>
-          Made at {format.time(time)}, with{' '}
           {listed([
             counted(items, 'deadline'),
             counted(categories, 'category', 'categories'),
