@@ -75,24 +75,29 @@ export const zip: Zip = {
     }));
   },
 
-  async unpack(archive, folder, names, onProgress) {
-    if (!folder.startsWith(`${files.caches}/`)) throw new Error(`${folder} is not in the caches.`);
-    const exact = new Set(names);
-    const folders = names.map((name) => name.replace(/\/?$/, '/'));
-    const wanted = (await entriesOf(archive)).filter(
-      ({ filename }) => exact.has(filename) || folders.some((name) => filename.startsWith(name)),
+  async unpack(archivePath, outputDirectory, entryNames, onProgress, signal) {
+    if (!outputDirectory.startsWith(`${files.caches}/`))
+      throw new Error(`outputDirectory ${outputDirectory} is not under ${files.caches}.`);
+    const isSelected = (path: string) =>
+      entryNames.some((name) => path === name || path.startsWith(`${name}/`));
+    const entries = (await entriesOf(archivePath)).filter(
+      ({ filename, symlink }) => !symlink && isSelected(filename),
     );
-    await files.makeFolder(folder);
-    const listener = progressOver(
-      wanted.map((entry) => entry.compressedSize),
+    await files.makeFolder(outputDirectory);
+    const createListener = progressOver(
+      entries.map((entry) => entry.compressedSize),
       onProgress,
     );
-    await severalAtOnce(wanted, async (entry) => {
-      // The browser refuses ".." as a name, so no entry can land outside the folder.
-      const path = `${folder}/${entry.filename}`;
-      if (entry.directory) return files.makeFolder(path);
-      await files.makeFolder(parentOf(path));
-      await entry.getData(await openForWriting(path), { checkCrc32: true, onprogress: listener() });
+    await severalAtOnce(entries, async (entry) => {
+      // The browser rejects ".." as a name, so no entry can escape `outputDirectory`.
+      const outputPath = `${outputDirectory}/${entry.filename}`;
+      if (entry.directory) return files.makeFolder(outputPath);
+      await files.makeFolder(parentOf(outputPath));
+      await entry.getData(await openForWriting(outputPath), {
+        checkCrc32: true,
+        onprogress: createListener(),
+        ...(signal && { signal }),
+      });
     });
   },
 };

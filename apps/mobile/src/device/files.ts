@@ -63,14 +63,16 @@ export interface Zip {
   /** Rejects for a file that is no zip. */
   list(archive: string): Promise<ZipEntry[]>;
   /**
-   * Unpacks the named entries, and all beneath those that name a folder, into `folder`, which it
-   * makes and which must be under `Files.caches`. A failure leaves partial output.
+   * Extracts `entryNames`, and every entry under those that name a directory, into
+   * `outputDirectory`, which it creates and which must be under `Files.caches`. It skips symlinks
+   * and doesn't enforce declared sizes. A failure or an abort rejects and leaves partial output.
    */
   unpack(
-    archive: string,
-    folder: string,
-    entries: string[],
+    archivePath: string,
+    outputDirectory: string,
+    entryNames: string[],
     onProgress?: OnProgress,
+    signal?: AbortSignal,
   ): Promise<void>;
 }
 

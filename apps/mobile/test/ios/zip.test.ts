@@ -47,3 +47,9 @@ test('a file that is no zip is refused, and the failed job hears nothing of the 
   await zip.pack(at('staged'), at('a.zip'));
   expect(failed).not.toHaveBeenCalled();
 });
+
+test('an aborted signal cancels the extraction', async () => {
+  await zip.pack(at('staged'), at('a.zip'));
+  const extraction = zip.unpack(at('a.zip'), at('out'), ['files'], undefined, AbortSignal.abort());
+  await expect(extraction).rejects.toMatchObject({ code: 'ERR_CANCELLED' });
+});

@@ -17,10 +17,11 @@ import type { runningApp } from './runningApp';
 type App = Awaited<ReturnType<typeof runningApp>>;
 type Content = string | Buffer;
 
-export const checksum = (content: Content) => createHash('sha256').update(content).digest('hex');
+export const computeChecksum = (content: Content) =>
+  createHash('sha256').update(content).digest('hex');
 
-/** Stores a file as it is, however many the item has. Resolves its path. */
-export async function store(app: App, itemId: string, fileName: string, content: Content) {
+/** Adds an attachment, bypassing the limit per item. Returns its id and absolute path. */
+export async function addAttachment(app: App, itemId: string, fileName: string, content: Content) {
   const { services } = app;
   const { temporary, documents } = services.device.files;
   const path = `${temporary}/incoming.${extensionOf(fileName)}`;
@@ -37,11 +38,12 @@ export async function store(app: App, itemId: string, fileName: string, content:
   await services.change(() =>
     commitWithFiles(services, [], [{ path, transfer: 'move', attachment }]),
   );
-  return `${documents}/${(await readAttachments(services.db, itemId)).at(-1).localPath}`;
+  const { id, localPath } = (await readAttachments(services.db, itemId)).at(-1);
+  return { id, path: `${documents}/${localPath}` };
 }
 
-/** An item with its category and its files' checksums, and no id or path. */
-export async function portrait({ services: { db, device } }: App, itemId: string) {
+/** Returns an item's fields, category and attachment checksums, without ids or paths. */
+export async function snapshotItem({ services: { db, device } }: App, itemId: string) {
   const { id, categoryId, ...fields } = await readItem(db, itemId);
   const category = (await readCategories(db)).find((each) => each.id === categoryId);
   return {
@@ -49,86 +51,94 @@ export async function portrait({ services: { db, device } }: App, itemId: string
     category: category ? { name: category.name, color: category.color } : null,
     files: (await readAttachments(db, id)).map(({ id, itemId, localPath, ...file }) => {
       const path = `${device.files.documents}/${localPath}`;
-      return { ...file, checksum: fs.existsSync(path) ? checksum(fs.readFileSync(path)) : null };
+      const checksum = fs.existsSync(path) ? computeChecksum(fs.readFileSync(path)) : null;
+      return { ...file, checksum };
     }),
   };
 }
 
-/** All that the owner has, in a form that compares across phones. */
-export async function everything(app: App) {
+/** Returns all persistent state of `app`, in a form that is comparable across devices. */
+export async function snapshotApp(app: App) {
   const { db, reminders } = app.services;
   await reminders.settled();
-  const ids = async (table: string) =>
+  const readIds = async (table: string) =>
     (await db.query<{ id: string }>(`SELECT id FROM ${table} ORDER BY id`)).map(({ id }) => id);
-  const describe = async (id: string) => ({
-    id,
-    snooze: await readSnooze(db, id),
-    ...(await portrait(app, id)),
-  });
+  const items = [];
+  for (const id of await readIds('items'))
+    items.push({ id, snooze: await readSnooze(db, id), ...(await snapshotItem(app, id)) });
   return {
-    items: await Promise.all((await ids('items')).map(describe)),
-    fileIds: await ids('attachments'),
+    items,
+    attachmentIds: await readIds('attachments'),
     categories: (await readCategories(db)).map(({ name, color }) => ({ name, color })),
     settings: await db.query(
       'SELECT defaultOffsets, defaultAlertTime, lastExportAt, lastBackupAt FROM settings',
     ),
-    filesOnDisk: app.phone.storedFiles().length,
-    reminders: app.phone.pendingTimes(),
+    storedFileCount: app.phone.storedFiles().length,
+    reminderTimes: app.phone.pendingTimes(),
   };
 }
 
-const lastShared = ({ phone }: App) => fs.readFileSync(phone.shared.at(-1).path);
+const readLastSharedFile = ({ phone }: App) => fs.readFileSync(phone.shared.at(-1).path);
 
-export const bundleOf = (app: App, itemId: string) =>
-  shareBundle(app.services, itemId).then(() => lastShared(app));
-
-export const backupOf = (app: App) => backUp(app.services).then(() => lastShared(app));
-
-/** Opens a zip with the app and, unless `confirm` says otherwise, takes it in. */
-export async function receive(
-  { services }: App,
-  zip: Uint8Array,
-  { name = 'Received.zip', confirm = async () => true, report = undefined } = {},
-) {
-  const path = `${services.device.files.temporary}/${name}`;
-  fs.writeFileSync(path, zip);
-  return receiveArchive(services, path, confirm, report).finally(services.reminders.settled);
+export async function exportBundle(app: App, itemId: string): Promise<Buffer> {
+  await shareBundle(app.services, itemId);
+  return readLastSharedFile(app);
 }
 
-/** A zip as another program would write it. A plain object becomes JSON. */
-export async function zipOf(entries: Record<string, Content | object>, options = {}) {
-  const writer = new ZipWriter(new Uint8ArrayWriter(), { lastModDate: new Date(0), ...options });
+export async function exportBackup(app: App): Promise<Buffer> {
+  await backUp(app.services);
+  return readLastSharedFile(app);
+}
+
+/** Imports a bundle or restores a backup, and waits for reminders to be scheduled. */
+export async function importArchive(
+  { services }: App,
+  zip: Uint8Array,
+  { fileName = 'Received.zip', confirm = async () => true, onProgress = undefined } = {},
+) {
+  const path = `${services.device.files.temporary}/${fileName}`;
+  fs.writeFileSync(path, zip);
+  return receiveArchive(services, path, confirm, onProgress).finally(services.reminders.settled);
+}
+
+/**
+ * Builds a zip without the app's code. A plain object in `entries` is written as JSON.
+ * `optionsByName` holds zip.js options for individual entries.
+ */
+export async function createZip(entries: Record<string, Content | object>, optionsByName = {}) {
+  const writer = new ZipWriter(new Uint8ArrayWriter(), { lastModDate: new Date(0) });
   for (const [name, content] of Object.entries(entries)) {
     const isRaw = typeof content === 'string' || Buffer.isBuffer(content);
     const bytes = new Uint8Array(Buffer.from(isRaw ? content : JSON.stringify(content)));
-    await writer.add(name, name.endsWith('/') ? undefined : new Uint8ArrayReader(bytes));
+    const reader = name.endsWith('/') ? undefined : new Uint8ArrayReader(bytes);
+    await writer.add(name, reader, optionsByName[name]);
   }
   return Buffer.from(await writer.close());
 }
 
-export async function unzipped(zip: Buffer): Promise<Record<string, Buffer>> {
+export async function readZip(zip: Buffer): Promise<Record<string, Buffer>> {
   const entries = {};
   for (const entry of await new ZipReader(new Uint8ArrayReader(new Uint8Array(zip))).getEntries())
     entries[entry.filename] = Buffer.from(await entry.getData(new Uint8ArrayWriter()));
   return entries;
 }
 
-/** Makes the nth call from now on to the disk, the zip library or a commit fail. */
-export function failCall({ services: { device, db } }: App, nth: number) {
-  let calls = 0;
-  const targets = [
+/** Makes file, zip or commit call number `callNumber` reject. Returns a function that undoes it. */
+export function injectFailure({ services: { device, db } }: App, callNumber: number) {
+  let callCount = 0;
+  const methods = [
     ...Object.keys(device.zip).map((name) => [device.zip, name]),
     ...['stat', 'list', 'makeFolder', 'copy', 'move', 'readText', 'writeText', 'freeBytes'].map(
       (name) => [device.files, name],
     ),
     [db, 'commit'],
   ];
-  const spies = targets.map(([owner, name]) => {
-    const real = owner[name];
+  const spies = methods.map(([target, name]) => {
+    const original = target[name];
     return jest
-      .spyOn(owner, name)
+      .spyOn(target, name)
       .mockImplementation((...args) =>
-        ++calls === nth ? Promise.reject(new Error('I/O error')) : real(...args),
+        ++callCount === callNumber ? Promise.reject(new Error('I/O error')) : original(...args),
       );
   });
   return () => spies.forEach((spy) => spy.mockRestore());

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { MEGABYTE } from '../limits';
 import { categoryFieldsSchema } from '../schemas/category';
 import { clockTime, instant, isoDate } from '../schemas/fields';
 import type { Item } from '../schemas/item';
@@ -16,9 +15,6 @@ import {
   type ArchivedFile,
   type FieldDefaults,
 } from './records';
-
-/** Many times what the app writes in one file. It only keeps a forged backup from filling memory. */
-export const LARGEST_TEXT = 100 * MEGABYTE;
 
 const headerSchema = z.object({
   createdAt: instant,

@@ -51,37 +51,50 @@ function assertBundleLimits(entries: Entry[], manifest: Entry): void {
     throw pastLimit(`${LIMITS.bundleManifestBytes / MEGABYTE} MB of text`);
 }
 
+/** Attachments can't exceed the limit, and a full page of items takes a fraction of it. */
+function assertBackupLimits(entries: Entry[]): void {
+  if (entries.some(({ size }) => size > LIMITS.fileBytes))
+    throw unreadable('backup', `A file in it is over ${LIMITS.fileBytes / MEGABYTE} MB.`);
+}
+
 /** Packing adds little to any file, so an entry that grew by more is hiding its real size. */
 const understatesSize = ({ size, compressedSize }: Entry) => compressedSize > size * 1.2 + 1024;
 
+const toPathKey = (segments: string[]) => segments.join('/').normalize('NFC');
+
 /**
- * Judges a zip by its listing, before anything is unpacked. `likelyKind` words the refusal of one
- * that doesn't say what it is.
+ * Validates a zip's `entries` before any is extracted. `likelyKind` selects the error message for a
+ * zip that has no manifest.
  */
 export function checkListing(entries: Entry[], likelyKind: ArchiveKind): Listing {
   const files = entries.filter(({ isDirectory }) => !isDirectory);
   const [first, second] = topManifests(files);
   if (!first) throw unreadable(likelyKind, "This zip isn't a Betimes bundle or backup.");
   const { kind, manifest, root } = first;
-  if (second) throw unreadable(kind, 'This zip holds more than one. Open them one at a time.');
+  if (second)
+    throw unreadable(
+      kind,
+      'This zip holds more than one bundle or backup. Open them one at a time.',
+    );
   if (kind === 'bundle') assertBundleLimits(entries, manifest);
+  else assertBackupLimits(entries);
   for (const { path } of entries) assertInside(kind, path);
   if (files.some(({ isEncrypted }) => isEncrypted))
     throw unreadable(kind, "It's locked with a password.");
   if (files.some(understatesSize)) throw unreadable(kind);
 
-  const keyOf = (parts: string[]) => parts.join('/').normalize('NFC');
-  const exact = new Map(files.map((file) => [keyOf(partsOf(file.path)), file]));
-  // When unpacked, one would overwrite the other.
-  if (exact.size < files.length) throw unreadable(kind, 'Two of its files have the same name.');
-  const anyCase = new Map(Array.from(exact, ([key, file]) => [foldCase(key), file]));
+  const filesByKey = new Map(files.map((file) => [toPathKey(partsOf(file.path)), file]));
+  // On extraction, one would overwrite the other.
+  if (filesByKey.size < files.length)
+    throw unreadable(kind, 'Two of its files have the same name.');
+  const filesByFoldedKey = new Map(Array.from(filesByKey, ([key, file]) => [foldCase(key), file]));
 
   return {
     kind,
     manifest,
     find(path) {
-      const key = keyOf([...root, ...partsOf(path)]);
-      return exact.get(key) ?? anyCase.get(foldCase(key));
+      const key = toPathKey([...root, ...partsOf(path)]);
+      return filesByKey.get(key) ?? filesByFoldedKey.get(foldCase(key));
     },
   };
 }

@@ -21,7 +21,9 @@ export function createZip(library: ZipLibrary): Zip {
   return {
     pack: (folder, target, onProgress) => run(() => library.zip(folder, target), onProgress),
     list: (archive) => library.listContents(archive),
-    unpack: (archive, folder, entries, onProgress) =>
-      run(() => library.unzip(archive, folder, { entries }), onProgress),
+    unpack(archivePath, outputDirectory, entries, onProgress, signal) {
+      const options = signal ? { entries, signal } : { entries };
+      return run(() => library.unzip(archivePath, outputDirectory, options), onProgress);
+    },
   };
 }

@@ -21,3 +21,11 @@ export async function sizesOnDisk(files: Files): Promise<Map<string, number>> {
   const stored = await files.list(absolutePath(files, PROOF_FOLDER));
   return new Map(stored.map(({ name, size }) => [`${PROOF_FOLDER}/${name}`, size]));
 }
+
+/** Returns the total size of the files at any depth under `directory`. */
+export async function measureDirectoryBytes(files: Files, directory: string): Promise<number> {
+  let totalBytes = 0;
+  for (const { name, size, isFile } of await files.list(directory))
+    totalBytes += isFile ? size : await measureDirectoryBytes(files, `${directory}/${name}`);
+  return totalBytes;
+}

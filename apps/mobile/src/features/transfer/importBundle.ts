@@ -35,7 +35,7 @@ export async function prepareImport(services: Services, archive: OpenArchive, re
   const incoming: IncomingFile[] = [];
   for (const { entry, ...file } of bundle.files) {
     incoming.push({
-      path: await withExtension(services.device.files, archive.pathOf(entry), file.fileName),
+      path: await withExtension(services.device.files, archive.getOutputPath(entry), file.fileName),
       transfer: 'move',
       attachment: { ...file, id: newId(), itemId: item.id },
     });

@@ -1,80 +1,113 @@
-import { LARGEST_TEXT } from '@betimes/shared/archive/backup';
-import { BACKUP_NAME, MANIFESTS, unreadable } from '@betimes/shared/archive/format';
-import { checkListing, totalSize, type Entry } from '@betimes/shared/archive/listing';
+import {
+  BACKUP_NAME,
+  MANIFESTS,
+  unreadable,
+  type ArchiveKind,
+} from '@betimes/shared/archive/format';
+import { checkListing, totalSize, type Entry, type Listing } from '@betimes/shared/archive/listing';
 import { defaultFields } from '@betimes/shared/item/defaults';
+import { MEGABYTE } from '@betimes/shared/limits';
 import { readSettings } from '../../db/settings';
 import { isFault } from '../../device/errors';
 import type { OnProgress } from '../../device/files';
 import type { Services } from '../../store/services';
 import { outOfSpace, requireSpace } from './disk';
+import { startSizeMonitor } from './sizeMonitor';
 
-/** The phone's library compares each entry with each name, so past this many it is given folders. */
-const MOST_NAMES = 20;
+/** The native library compares each entry with each name, so above this count it gets directories. */
+const MAX_ENTRY_NAMES = 20;
 
-/** The zip libraries' words for a failure of the disk, which says nothing against the archive. */
-const WRITE_FAILED = /failed to write|(no|enough|out of) space|quota/i;
+const NO_SPACE_ERROR = /(no|enough|out of) space|quota/i;
+/** The native library's message both for a full disk and for an entry name that iOS rejects. */
+const WRITE_ERROR = /failed to write/i;
+/** Below this much free space, a `WRITE_ERROR` is attributed to the disk. */
+const LOW_SPACE_BYTES = 500 * MEGABYTE;
 
 export type OpenArchive = Awaited<ReturnType<typeof openArchive>>;
 
-/** Checks a zip's listing and reads its manifest. The rest is unpacked into `folder` on request. */
-export async function openArchive(services: Services, path: string, folder: string) {
+/** Returns the names that select `requested`, and the declared size of the entries that they name. */
+function selectEntries(allEntries: Entry[], { kind, manifest }: Listing, requested: Entry[]) {
+  if (requested.length <= MAX_ENTRY_NAMES)
+    return { entryNames: requested.map(({ path }) => path), declaredBytes: totalSize(requested) };
+
+  const rootLength = manifest.path.length - MANIFESTS[kind].length;
+  const getTopDirectory = ({ path }: Entry) => path.slice(0, `${path}/`.indexOf('/', rootLength));
+  const directories = new Set(requested.map(getTopDirectory));
+  const selected = allEntries.filter((entry) => directories.has(getTopDirectory(entry)));
+  return { entryNames: Array.from(directories), declaredBytes: totalSize(selected) };
+}
+
+/** Throws the refusal for a failed extraction: either the disk is full or the archive is invalid. */
+async function throwUnpackRefusal(services: Services, kind: ArchiveKind, error: unknown) {
+  const message = String(error);
+  const isSpaceLow = (await services.device.files.freeBytes()) < LOW_SPACE_BYTES;
+  if (NO_SPACE_ERROR.test(message) || (WRITE_ERROR.test(message) && isSpaceLow)) throw outOfSpace();
+  // The library ignores the result of fclose, so a full disk can also truncate a file silently.
+  await requireSpace(services, 0);
+  throw unreadable(kind);
+}
+
+/**
+ * Validates the listing of the zip at `archivePath` and reads its manifest. `unpack` extracts other
+ * entries into `outputDirectory`, which must be empty at first.
+ */
+export async function openArchive(
+  services: Services,
+  archivePath: string,
+  outputDirectory: string,
+) {
   const { db, device } = services;
   const { files, zip } = device;
-  const likelyKind = path.includes(`/${BACKUP_NAME}`) ? 'backup' : 'bundle';
-  const entries = await zip.list(path).catch(() => Promise.reject(unreadable(likelyKind)));
-  const listing = checkListing(entries, likelyKind);
+  const likelyKind = archivePath.includes(`/${BACKUP_NAME}`) ? 'backup' : 'bundle';
+  const allEntries = await zip.list(archivePath).catch(() => {
+    throw unreadable(likelyKind);
+  });
+  const listing = checkListing(allEntries, likelyKind);
   const { kind, manifest } = listing;
+  let maxOutputBytes = 0;
 
-  const pathOf = (entry: Entry) => `${folder}/${entry.path}`;
+  const getOutputPath = (entry: Entry) => `${outputDirectory}/${entry.path}`;
 
-  /** The names that select these entries, and the bytes that those names will unpack. */
-  function selectionFor(wanted: Entry[]) {
-    const rootLength = manifest.path.length - MANIFESTS[kind].length;
-    const nameFor = (entry: Entry) =>
-      wanted.length <= MOST_NAMES
-        ? entry.path
-        : entry.path.slice(0, `${entry.path}/`.indexOf('/', rootLength));
-    const names = new Set(wanted.map(nameFor));
-    const selected = entries.filter((entry) => names.has(nameFor(entry)));
-    return { names: Array.from(names), bytes: totalSize(selected) };
+  /** A declared size can be false, and a symlink is listed but never extracted. */
+  async function verifySize(entry: Entry): Promise<void> {
+    const info = await files.stat(getOutputPath(entry));
+    if (!info?.isFile || info.size !== entry.size)
+      throw new Error(`Expected a file of ${entry.size} bytes, found ${JSON.stringify(info)}.`);
   }
 
-  async function unpack(wanted: Entry[], report?: OnProgress): Promise<void> {
-    if (wanted.length === 0) return;
-    const { names, bytes } = selectionFor(wanted);
-    await requireSpace(services, bytes);
+  async function unpack(entries: Entry[], onProgress?: OnProgress): Promise<void> {
+    if (entries.length === 0) return;
+    const { entryNames, declaredBytes } = selectEntries(allEntries, listing, entries);
+    await requireSpace(services, declaredBytes);
+    maxOutputBytes += declaredBytes;
+    const monitor = startSizeMonitor(files, outputDirectory, {
+      maxBytes: maxOutputBytes,
+      fileCount: entries.length,
+    });
     try {
-      await zip.unpack(path, folder, names, report);
-      // The listing's sizes were only claims, and a link is listed but never unpacked.
-      for (const entry of wanted) {
-        const info = await files.stat(pathOf(entry));
-        if (!info?.isFile || info.size !== entry.size)
-          throw new Error('An entry has a false size.');
-      }
+      await zip
+        .unpack(archivePath, outputDirectory, entryNames, onProgress, monitor.signal)
+        .finally(monitor.stop);
+      for (const entry of entries) await verifySize(entry);
     } catch (error) {
-      if (WRITE_FAILED.test(String(error))) throw outOfSpace();
-      // A disk that has just filled can also cut a file short without a word.
-      await requireSpace(services, 0);
-      throw unreadable(kind);
+      await throwUnpackRefusal(services, kind, error);
     }
   }
 
-  /** The text of an entry that has been unpacked. */
-  async function readText(entry: Entry): Promise<string> {
-    if (entry.size > LARGEST_TEXT) throw unreadable(kind);
-    return files.readText(pathOf(entry)).catch((error: unknown) => {
+  /** Reads an entry that `unpack` has extracted. */
+  const readText = (entry: Entry): Promise<string> =>
+    files.readText(getOutputPath(entry)).catch((error: unknown) => {
       throw isFault(error, 'not-utf8') ? unreadable(kind) : error;
     });
-  }
 
   await unpack([manifest]);
   return {
     listing,
     manifestText: await readText(manifest),
-    /** For the fields that its items leave out. */
+    /** Values for the fields that the archive's items omit. */
     defaults: defaultFields(await readSettings(db), device.region().currency),
     unpack,
-    pathOf,
+    getOutputPath,
     readText,
   };
 }

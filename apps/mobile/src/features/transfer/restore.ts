@@ -87,7 +87,7 @@ const restore = (services: Services, backup: Backup, report: OnProgress) =>
     if (summary.changes.settings)
       statements.push(putSettings({ ...header.settings, lastBackupAt: header.createdAt }));
     const incoming = merge.files.map(({ entry, attachment }): IncomingFile => ({
-      path: archive.pathOf(entry),
+      path: archive.getOutputPath(entry),
       transfer: 'move',
       attachment,
     }));

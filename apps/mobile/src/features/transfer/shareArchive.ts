@@ -1,47 +1,49 @@
 import { totalSize } from '@betimes/shared/archive/listing';
-import type { FileInfo, Files, OnProgress } from '../../device/files';
+import type { OnProgress } from '../../device/files';
 import type { Services } from '../../store/services';
 import { discard } from '../storage/paths';
 import { withScratchFolder } from '../storage/scratch';
-import { requireSpace } from './disk';
+import { measureDirectoryBytes, requireSpace } from './disk';
 import { stretch, type Watch } from './progress';
 
 const STAGING_SHARE = 0.3;
 
-async function filesBeneath(files: Files, folder: string): Promise<FileInfo[]> {
-  const entries = await files.list(folder);
-  const deeper = await Promise.all(
-    entries.flatMap(({ name, isFile }) => (isFile ? [] : filesBeneath(files, `${folder}/${name}`))),
-  );
-  return deeper.flat().concat(entries.filter(({ isFile }) => isFile));
-}
-
-async function pack(services: Services, folder: string, target: string, report: OnProgress) {
+async function packDirectory(
+  services: Services,
+  inputDirectory: string,
+  archivePath: string,
+  onProgress: OnProgress,
+): Promise<void> {
   const { files, zip } = services.device;
-  const bytes = totalSize(await filesBeneath(files, folder));
-  await requireSpace(services, bytes);
-  await zip.pack(folder, target, report);
-  // The owner may learn of a bad archive only when the originals are gone.
-  if (totalSize(await zip.list(target)) !== bytes) throw new Error('The zip is incomplete.');
+  const expectedBytes = await measureDirectoryBytes(files, inputDirectory);
+  await requireSpace(services, expectedBytes);
+  await zip.pack(inputDirectory, archivePath, onProgress);
+  // The native library ignores write errors within an entry, so the result is verified.
+  const actualBytes = totalSize(await zip.list(archivePath));
+  if (actualBytes !== expectedBytes)
+    throw new Error(`Incomplete zip: expected ${expectedBytes} bytes, found ${actualBytes}.`);
 }
 
 /**
- * Zips what `stage` puts in a folder, and offers it in the share sheet under the name that `stage`
- * gives. Nothing changes during `stage`, and the app is free again before packing starts.
+ * Zips what `stage` writes to `stagingDirectory`, and opens the share sheet with the file name that
+ * `stage` returns. Writes to the database are blocked during `stage` only.
  */
 export const shareArchive = <Staged extends { name: string }>(
   services: Services,
-  stage: (folder: string, report: OnProgress) => Promise<Staged>,
+  stage: (stagingDirectory: string, onProgress: OnProgress) => Promise<Staged>,
   watch: Watch,
 ) =>
-  withScratchFolder(services, async (scratch) => {
+  withScratchFolder(services, async (scratchDirectory) => {
     const { files, sharing } = services.device;
-    const folder = `${scratch}/contents`;
-    const staged = await watch(async (report) => {
-      const result = await services.inTurn(() => stage(folder, stretch(report, 0, STAGING_SHARE)));
-      await pack(services, folder, `${scratch}/${result.name}`, stretch(report, STAGING_SHARE, 1));
-      await discard(files, [folder]);
-      return result;
+    const stagingDirectory = `${scratchDirectory}/contents`;
+    const { staged, archivePath } = await watch(async (onProgress) => {
+      const onStagingProgress = stretch(onProgress, 0, STAGING_SHARE);
+      const onPackingProgress = stretch(onProgress, STAGING_SHARE, 1);
+      const staged = await services.inTurn(() => stage(stagingDirectory, onStagingProgress));
+      const archivePath = `${scratchDirectory}/${staged.name}`;
+      await packDirectory(services, stagingDirectory, archivePath, onPackingProgress);
+      await discard(files, [stagingDirectory]);
+      return { staged, archivePath };
     });
-    return { ...staged, answer: await sharing.share(`${scratch}/${staged.name}`) };
+    return { ...staged, answer: await sharing.share(archivePath) };
   });

@@ -18,13 +18,19 @@ export function fakeZipArchive({ temporary }: Container): ZipLibrary {
       await failingAs('ERR_ZIP', () => nodeZip.pack(String(folder), target, report));
       return target;
     },
-    async unzip(archive: string, folder: string, options?: UnzipOptions | string | string[]) {
-      const all = (await listContents(archive)).map(({ path }) => path);
-      const entries = (options as UnzipOptions | undefined)?.entries ?? all;
+    async unzip(
+      archivePath: string,
+      outputDirectory: string,
+      options: UnzipOptions | string | string[] = {},
+    ) {
+      const allNames = (await listContents(archivePath)).map(({ path }) => path);
+      const { entries = allNames, signal } = options as UnzipOptions;
       if (entries.length === 0) throw rejection('ERR_INVALID_ARGS');
-      if (folder.startsWith(temporary)) throw rejection('ERR_UNSAFE_PATH');
-      await failingAs('ERR_UNZIP', () => nodeZip.unpack(archive, folder, entries, report));
-      return folder;
+      if (outputDirectory.startsWith(temporary)) throw rejection('ERR_UNSAFE_PATH');
+      await nodeZip.unpack(archivePath, outputDirectory, entries, report, signal).catch((error) => {
+        throw rejection(signal?.aborted ? 'ERR_CANCELLED' : 'ERR_UNZIP', String(error));
+      });
+      return outputDirectory;
     },
     subscribe(subscriber) {
       subscribers.add(subscriber);
