@@ -6,7 +6,7 @@ export { setClock, setPermission, setTextScale, setZone } from './phone/controls
 export { seed } from './seed';
 export { loadSampleData } from './sampleData';
 export { enterForeground as foreground } from './stand-ins/foreground';
-export { openWithApp as openFile } from './stand-ins/openedFiles';
+export { openWithApp as openFile, setLaunchFile } from './stand-ins/openedFiles';
 
 export async function pending() {
   await (await appServices()).reminders.settled();

@@ -29,6 +29,7 @@ export const scripting = {
   setTextScale: whenSettled((calls) => calls.setTextScale),
   foreground: whenSettled((calls) => calls.foreground),
   openFile: whenSettled((calls) => calls.openFile),
+  setLaunchFile: whenSettled((calls) => calls.setLaunchFile),
 };
 
 declare global {

@@ -5,24 +5,42 @@ import { enterForeground } from './foreground';
 import { writeFile } from './opfs';
 
 const INBOX = `${files.documents}/Inbox`;
+const LAUNCH_PATH_KEY = 'betimes.launchPath';
 
 const mailbox = createMailbox<string>();
 const received: string[] = [];
+
+const launchPath = sessionStorage.getItem(LAUNCH_PATH_KEY);
+if (launchPath) {
+  sessionStorage.removeItem(LAUNCH_PATH_KEY);
+  received.push(launchPath);
+  mailbox.post(launchPath);
+}
 
 export const openedFiles: OpenedFiles = {
   onOpen: mailbox.listen,
   received: async () => [...received],
 };
 
-/** Does what iOS does on "Open in Betimes": copies the file to the Inbox, numbering a taken name. */
-export async function openWithApp(file: File): Promise<void> {
+/** Copies `file` to the Inbox as iOS does, numbering a duplicate name. Returns the copy's path. */
+async function copyToInbox(file: File): Promise<string> {
   await files.makeFolder(INBOX);
   let path = `${INBOX}/${file.name}`;
-  for (let copy = 1; await files.stat(path); copy++) {
-    path = `${INBOX}/${file.name.replace(/(\.[^.]*)?$/, `-${copy}$1`)}`;
+  for (let copyNumber = 1; await files.stat(path); copyNumber++) {
+    path = `${INBOX}/${file.name.replace(/(\.[^.]*)?$/, `-${copyNumber}$1`)}`;
   }
   received.push(path);
   await writeFile(path, file);
-  mailbox.post(path);
+  return path;
+}
+
+/** Simulates "Open in Betimes" while the app is running. */
+export async function openWithApp(file: File): Promise<void> {
+  mailbox.post(await copyToInbox(file));
   enterForeground();
+}
+
+/** Simulates "Open in Betimes" as a cold start: the next page load launches with `file`. */
+export async function setLaunchFile(file: File): Promise<void> {
+  sessionStorage.setItem(LAUNCH_PATH_KEY, await copyToInbox(file));
 }
