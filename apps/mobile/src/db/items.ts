@@ -1,6 +1,7 @@
 import type { Item } from '@betimes/shared/schemas/item';
 import { foldForSearch } from '@betimes/shared/text';
 import type { Database, Statement } from '../device/database';
+import { getScheduleValues, SCHEDULE_COLUMNS } from './schedules';
 import { queryOne, upsertInto } from './sql';
 
 const FIELDS = [
@@ -39,16 +40,31 @@ export const fromStored = <Row extends { reminderOffsets: string }>(row: Row) =>
   reminderOffsets: JSON.parse(row.reminderOffsets) as number[],
 });
 
-const upsert = upsertInto('items', [...FIELDS, 'finished', 'merchantKey', 'searchText']);
+const upsert = upsertInto('items', [
+  ...FIELDS,
+  'finished',
+  'merchantKey',
+  'searchText',
+  ...SCHEDULE_COLUMNS,
+]);
+
+/**
+ * The title comes first because this column also orders the items of one day. A search term never
+ * spans whitespace, so each other word is stored once.
+ */
+function buildSearchText({ title, merchant, reference, notes }: Item): string {
+  const words = new Set(foldForSearch(`${merchant} ${reference} ${notes}`).split(/\s+/));
+  return [foldForSearch(title), ...words].join('\n');
+}
 
 export const putItem = (item: Item): Statement =>
   upsert({
     ...item,
+    ...getScheduleValues(item),
     reminderOffsets: JSON.stringify(item.reminderOffsets),
     finished: item.status === 'active' ? 0 : 1,
     merchantKey: foldForSearch(item.merchant),
-    // The title comes first, so this also orders the items of one day.
-    searchText: foldForSearch([item.title, item.merchant, item.reference, item.notes].join('\n')),
+    searchText: buildSearchText(item),
   });
 
 export const dropItem = (id: string): Statement => ({

@@ -2,7 +2,7 @@ import type { IsoDate } from '@betimes/shared/calendar';
 import type { ItemType } from '@betimes/shared/item/kinds';
 import type { Item } from '@betimes/shared/schemas/item';
 import { foldForSearch, storableText } from '@betimes/shared/text';
-import type { Database, SqlValue } from '../device/database';
+import type { Database, SqlValue, Statement } from '../device/database';
 import { fromStored, ITEM_COLUMNS, type Stored } from './items';
 import { queryOne } from './sql';
 
@@ -30,15 +30,20 @@ export interface ListRow extends Pick<
 
 const LIST_ORDER = 'finished, deadlineDate, searchText, type, categoryId, items.rowid';
 
-function matching({ search, type, category }: ListFilter) {
+/** Matches `word` as a literal substring. GLOB scans long text several times faster than instr. */
+const buildGlobPattern = (word: string) => `*${word.replace(/[*?[]/g, '[$&]')}*`;
+
+function buildWhereClause({ search, type, category }: ListFilter): Required<Statement> {
   const words = foldForSearch(storableText(search)).split(/\s+/).filter(Boolean);
-  // instr, unlike LIKE, takes % and _ as the characters that they are.
-  const tests = words.map((word): [string, SqlValue] => ['instr(searchText, ?)', word]);
-  if (type) tests.unshift(['type = ?', type]);
-  if (category) tests.unshift(['categoryId IS ?', category.id]);
+  const conditions = words.map((word): [string, SqlValue] => [
+    'searchText GLOB ?',
+    buildGlobPattern(word),
+  ]);
+  if (type) conditions.unshift(['type = ?', type]);
+  if (category) conditions.unshift(['categoryId IS ?', category.id]);
   return {
-    source: `items INDEXED BY items_listed WHERE ${tests.map(([sql]) => sql).join(' AND ') || 'true'}`,
-    params: tests.map(([, value]) => value),
+    sql: `WHERE ${conditions.map(([sql]) => sql).join(' AND ') || 'true'}`,
+    params: conditions.map(([, value]) => value),
   };
 }
 
@@ -47,7 +52,9 @@ export function readListCounts(
   filter: ListFilter,
   today: IsoDate,
 ): Promise<ListCounts> {
-  const { source, params } = matching(filter);
+  const { sql: whereClause, params } = buildWhereClause(filter);
+  const coveringIndex = filter.search || filter.category ? 'items_listed' : 'items_by_deadline';
+  const source = `items INDEXED BY ${coveringIndex} ${whereClause}`;
   return queryOne(
     db,
     `SELECT (SELECT count(*) FROM ${source} AND finished = 0 AND deadlineDate < ?) AS overdue,
@@ -64,7 +71,8 @@ export function readListRows(
   start: number,
   count: number,
 ): Promise<ListRow[]> {
-  const { source, params } = matching(filter);
+  const { sql: whereClause, params } = buildWhereClause(filter);
+  const source = `items INDEXED BY items_listed ${whereClause}`;
   return db.query(
     `SELECT items.id, title, type, deadlineDate, status, outcome,
       categories.name AS categoryName, categories.color AS categoryColor,
@@ -79,7 +87,7 @@ export function readListRows(
 /** The soonest deadline that can still be met. */
 export async function readNextDeadline(db: Database, today: IsoDate): Promise<Item | null> {
   const [row] = await db.query<Stored<Item>>(
-    `SELECT ${ITEM_COLUMNS} FROM items WHERE finished = 0 AND deadlineDate >= ?
+    `SELECT ${ITEM_COLUMNS} FROM items INDEXED BY items_listed WHERE finished = 0 AND deadlineDate >= ?
     ORDER BY ${LIST_ORDER} LIMIT 1`,
     [today],
   );

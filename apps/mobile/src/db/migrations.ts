@@ -1,6 +1,6 @@
 const FILL_REMINDER_DAYS = `
-  INSERT INTO reminder_days (fireDate, itemId, repeats)
-  SELECT date(new.deadlineDate, '-' || value || ' days'), new.id, new.renewalPeriod <> 'none'
+  INSERT INTO reminder_days (fireDate, alertTime, offsetDays, itemId)
+  SELECT date(new.deadlineDate, '-' || value || ' days'), new.alertTime, value, new.id
   FROM json_each(new.reminderOffsets) WHERE new.status = 'active';`;
 
 /**
@@ -42,15 +42,25 @@ export const MIGRATIONS: string[][] = [
       notes TEXT NOT NULL,
       finished INTEGER NOT NULL,
       merchantKey TEXT NOT NULL,
+      chargeDate TEXT NOT NULL,
+      periodUnitStep INTEGER,
+      chargeStep INTEGER,
+      chargeOrigin INTEGER,
       searchText TEXT NOT NULL
     )`,
     // Holds all that the list sorts and filters by, so neither has to read the table.
     'CREATE INDEX items_listed ON items (finished, deadlineDate, searchText, type, categoryId)',
+    // Lets a launch count the list's sections without reading any searchText.
+    'CREATE INDEX items_by_deadline ON items (finished, deadlineDate, type)',
     // These two hold all that the money figures add up, and only the items that can count.
     'CREATE INDEX items_saved ON items (currency, type, amount, outcome) WHERE outcome IS NOT NULL',
     `CREATE INDEX items_billed
-      ON items (currency, type, renewalPeriod, noticeDays, billingDay, deadlineDate, amount)
+      ON items (currency, type, periodUnitStep, chargeStep, chargeOrigin, chargeDate, noticeDays, amount)
       WHERE finished = 0 AND type <> 'warranty'`,
+    // Covers the reminder plan's search for alerts in the later periods of renewals.
+    `CREATE INDEX items_repeating
+      ON items (periodUnitStep, noticeDays, reminderOffsets, deadlineDate, chargeStep, chargeOrigin, alertTime, id)
+      WHERE finished = 0 AND chargeStep IS NOT NULL`,
     'CREATE INDEX items_by_category ON items (categoryId)',
     'CREATE INDEX items_by_merchant ON items (merchantKey, type, title, createdAt)',
 
@@ -98,9 +108,10 @@ export const MIGRATIONS: string[][] = [
     // The days on which active items alert, so that planning finds the soonest without reading all.
     `CREATE TABLE reminder_days (
       fireDate TEXT NOT NULL,
+      alertTime TEXT NOT NULL,
+      offsetDays INTEGER NOT NULL,
       itemId TEXT NOT NULL REFERENCES items (id) ON DELETE CASCADE,
-      repeats INTEGER NOT NULL,
-      PRIMARY KEY (fireDate, itemId)
+      PRIMARY KEY (fireDate, alertTime, offsetDays, itemId)
     ) WITHOUT ROWID`,
     'CREATE INDEX reminder_days_by_item ON reminder_days (itemId)',
     `CREATE TRIGGER reminder_days_of_new_item AFTER INSERT ON items BEGIN ${FILL_REMINDER_DAYS} END`,

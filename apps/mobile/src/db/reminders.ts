@@ -1,8 +1,8 @@
 import type { RemindedItem } from '@betimes/shared/reminders/messages';
 import type { Moment, Occurrence } from '@betimes/shared/reminders/occurrences';
-import { MOST_SCHEDULED } from '@betimes/shared/reminders/plan';
 import type { Database, Statement } from '../device/database';
 import { fromStored, type Stored } from './items';
+import { selectCandidateIds } from './reminderCandidates';
 import { upsertInto } from './sql';
 
 export interface ScheduledReminder {
@@ -16,21 +16,21 @@ export interface ScheduledReminder {
 type Snooze = Occurrence & { itemId: string };
 
 /**
- * The active items that could have a place in the plan: those that alert by the day on which the
- * slots run out, renewals whose later periods might, and the snoozed.
+ * Reads the active items that the reminder plan at `moment` depends on. Up to `deliveredCount` of
+ * their upcoming alerts may already have been delivered in another zone, and those take no slot.
  */
-export async function readItemsToPlan(db: Database, moment: Moment): Promise<RemindedItem[]> {
+export async function readItemsToPlan(
+  db: Database,
+  moment: Moment,
+  deliveredCount = 0,
+): Promise<RemindedItem[]> {
+  const candidateIds = selectCandidateIds(moment, deliveredCount);
   const [rows, snoozes] = await Promise.all([
     db.query<Stored<Omit<RemindedItem, 'snooze'>>>(
       `SELECT id, title, type, merchant, deadlineDate, noticeDays, billingDay, renewalPeriod,
         reminderOffsets, alertTime
-      FROM items WHERE id IN (
-        SELECT itemId FROM reminder_days WHERE (fireDate >= ? OR repeats) AND fireDate <= coalesce(
-          (SELECT fireDate FROM reminder_days WHERE fireDate > ?
-            ORDER BY fireDate LIMIT 1 OFFSET ${MOST_SCHEDULED}),
-          '9999-12-31')
-        UNION ALL SELECT itemId FROM snoozes)`,
-      [moment.yesterday, moment.today],
+      FROM items WHERE id IN (${candidateIds.sql})`,
+      candidateIds.params,
     ),
     db.query<Snooze>('SELECT * FROM snoozes'),
   ]);

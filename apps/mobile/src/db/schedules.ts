@@ -1,39 +1,73 @@
-// SQL that counts charges, so that sums over many items never reach JavaScript, which has no JIT on
-// the phone. The dates themselves are defined by item/renewal.ts, and a test holds the two together.
+// SQL expressions over an item's charge schedule, so that scans of many items never reach JavaScript.
+// item/renewal.ts defines the dates, and property tests compare these expressions with it.
 //
-// Charges are evenly spaced points on a line of whole numbers. For periods of days and weeks the line
-// counts days. For the rest every month has 31 places, so a charge on the 31st stays in its month.
+// A date maps to an integer index. For periods of days or weeks it counts days since 1970. For months or
+// years every month spans 31 indexes, so a charge on the 31st stays in its month. The charge N periods
+// after the stored one has the index `chargeOrigin + N * chargeStep`. `periodUnitStep` is the step of
+// one day, week, month or year.
+import { DAY_MS, dayOf, monthOf, yearOf } from '@betimes/shared/calendar';
+import { chargeDate, type Billing } from '@betimes/shared/item/renewal';
+import { periodLength } from '@betimes/shared/period';
 
-/** Items that agree in these are charged on the same days. */
-export const SCHEDULE = 'renewalPeriod, noticeDays, billingDay, deadlineDate';
+const UNIT_STEPS = { days: 1, weeks: 7, months: 31, years: 12 * 31 };
 
-/** Null for the period `none`. */
-const byUnit = (days: number, weeks: number, months: number, years: number) => `CASE
-  WHEN instr(renewalPeriod, 'month') THEN ${months} WHEN instr(renewalPeriod, 'year') THEN ${years}
-  WHEN instr(renewalPeriod, 'week') THEN ${weeks} WHEN instr(renewalPeriod, 'da') THEN ${days} END`;
+export const SCHEDULE_COLUMNS = [
+  'periodUnitStep',
+  'chargeStep',
+  'chargeOrigin',
+  'chargeDate',
+] as const;
 
-const UNITS_A_PERIOD = `max(1, CAST(substr(renewalPeriod, length('every ')) AS INTEGER))`;
+/** Returns the values of `SCHEDULE_COLUMNS`. All but `chargeDate` are null if `item` does not repeat. */
+export function getScheduleValues(item: Billing) {
+  const date = chargeDate(item);
+  const length = periodLength(item.renewalPeriod);
+  if (!length)
+    return { periodUnitStep: null, chargeStep: null, chargeOrigin: null, chargeDate: date };
 
-/** A year's charges of that many cents each, split into equal parts. */
-export const partOfYear = (cents: string, parts: number) =>
-  `round(${cents} * ${byUnit(365, 52, 12, 1)} / (${UNITS_A_PERIOD} * ${parts}))`;
+  const periodUnitStep = UNIT_STEPS[length.unit];
+  const chargeOrigin =
+    periodUnitStep < UNIT_STEPS.months
+      ? Date.parse(date) / DAY_MS
+      : (yearOf(date) * 12 + monthOf(date)) * UNIT_STEPS.months + (item.billingDay ?? dayOf(date));
+  return {
+    periodUnitStep,
+    chargeStep: periodUnitStep * length.count,
+    chargeOrigin,
+    chargeDate: date,
+  };
+}
 
-/** The day of the charge whose deadline is `date`. */
-export const afterNotice = (date: string) =>
-  `iif(noticeDays, date(${date}, noticeDays || ' days'), ${date})`;
+export const IS_DAY_BASED = `periodUnitStep < ${UNIT_STEPS.months}`;
 
-const placeOf = (date: string, day = `substr(${date}, 9)`) => `iif(countsDays,
-  CAST(julianday(${date}) AS INTEGER),
-  (substr(${date}, 1, 4) * 12 + substr(${date}, 6, 2)) * 31 + ${day})`;
+/** The index of `date`, on the same scale as the row's `chargeOrigin`. */
+export const getDateIndexSql = (date: string) => `iif(${IS_DAY_BASED},
+  unixepoch(${date}) / ${DAY_MS / 1000},
+  (substr(${date}, 1, 4) * 12 + substr(${date}, 6, 2)) * ${UNIT_STEPS.months} + substr(${date}, 9))`;
 
-/** Adds what `chargesBefore` needs to a query that has the `SCHEDULE` columns. */
-export const withSteps = (query: string) => `
-  SELECT *, ${placeOf('firstCharge', 'coalesce(billingDay, substr(firstCharge, 9))')} AS origin
-  FROM (SELECT *, ${afterNotice('deadlineDate')} AS firstCharge, ${byUnit(1, 1, 0, 0)} AS countsDays,
-    ${UNITS_A_PERIOD} * ${byUnit(1, 7, 31, 12 * 31)} AS step FROM (${query}))`;
+/** The date of the charge whose deadline is `deadlineDate`. */
+export const getChargeDateSql = (deadlineDate: string) =>
+  `iif(noticeDays, date(${deadlineDate}, noticeDays || ' days'), ${deadlineDate})`;
 
-export const chargesBefore = (date: string) =>
-  `iif(firstCharge < ${date}, 1 + coalesce(max(0, ${placeOf(date)} - origin - 1) / step, 0), 0)`;
+/** The number of charges after the stored one whose index is less than `index`. */
+const countLaterChargesSql = (index: string) => `max(0, ${index} - chargeOrigin - 1) / chargeStep`;
 
-export const chargesBetween = (start: string, end: string) =>
-  `(${chargesBefore(end)} - ${chargesBefore(start)})`;
+/** The index of the first charge after the stored one whose index is at least `minIndex`. */
+export const getNextChargeIndexSql = (minIndex: string) =>
+  `(chargeOrigin + chargeStep * (${countLaterChargesSql(minIndex)} + 1))`;
+
+export const countChargesBeforeSql = (date: string) => `CASE
+  WHEN chargeDate >= ${date} THEN 0 WHEN chargeStep IS NULL THEN 1
+  ELSE 1 + ${countLaterChargesSql(getDateIndexSql(date))} END`;
+
+/** `startDate` is inclusive and `endDate` is exclusive. */
+export const countChargesBetweenSql = (startDate: string, endDate: string) =>
+  `(${countChargesBeforeSql(endDate)} - ${countChargesBeforeSql(startDate)})`;
+
+const UNITS_PER_YEAR = `CASE periodUnitStep
+  WHEN ${UNIT_STEPS.days} THEN 365 WHEN ${UNIT_STEPS.weeks} THEN 52
+  WHEN ${UNIT_STEPS.months} THEN 12 WHEN ${UNIT_STEPS.years} THEN 1 END`;
+
+/** The annual cost of a charge of `cents` per period, divided by `divisor` and rounded. */
+export const divideAnnualCostSql = (cents: string, divisor: number) =>
+  `round(${cents} * ${UNITS_PER_YEAR} / (chargeStep / periodUnitStep * ${divisor}))`;

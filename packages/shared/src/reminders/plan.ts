@@ -13,7 +13,7 @@ import {
 export const MOST_SCHEDULED = 60;
 
 /** Later periods of renewals take no more than this, so that they can't crowd out a trial. */
-const MOST_FOR_LATER_PERIODS = 20;
+export const MOST_FOR_LATER_PERIODS = 20;
 
 export interface Plannable extends Timing {
   id: string;
