@@ -10,6 +10,10 @@ const READERS: Record<string, (args: string[]) => Promise<void>> = {
   score: scoreTexts,
 };
 
+// tsx loads `Refusal` twice, once for ES modules and once for CommonJS, so `instanceof` can fail.
+const isRefusal = (error: unknown): error is Refusal =>
+  error instanceof Error && error.name === 'Refusal';
+
 const [name = '', ...args] = process.argv.slice(2);
 
 try {
@@ -17,7 +21,7 @@ try {
   if (!read) throw new Refusal(`Usage: npm run -s read -- ${Object.keys(READERS).join('|')} …`);
   await read(args);
 } catch (error) {
-  if (!(error instanceof Refusal)) throw error;
+  if (!isRefusal(error)) throw error;
   console.error([error.message, error.detail].filter(Boolean).join('\n'));
   process.exitCode = 1;
 }
