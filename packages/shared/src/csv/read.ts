@@ -1,5 +1,5 @@
 import { itemFieldsSchema } from '../schemas/item';
-import { columnAt, widthOf, type Column } from './columns/column';
+import { buildColumn, widthOf, type Column } from './columns/column';
 import { meaningOf } from './columns/mapping';
 import { planFor, type Plan } from './columns/plan';
 import type { Choices, Pause, ReadContext, Reading, ReadItem, SkippedRow } from './reading';
@@ -7,7 +7,7 @@ import { itemsOf } from './rows/items';
 import { excerpt, RowReader } from './rows/rowReader';
 import { isFurniture } from './rows/furniture';
 import { titleOf } from './rows/texts';
-import { typedText } from './sheet/dialects';
+import { unescapeCell } from './sheet/dialects';
 import type { Row } from './sheet/records';
 import type { Sheet } from './sheet/sheet';
 
@@ -73,7 +73,7 @@ export async function readItems(
 ): Promise<Reading> {
   const columns: Column[] = [];
   for (let index = 0, width = widthOf(sheet); index < width; index++) {
-    columns.push(columnAt(sheet, index));
+    columns.push(buildColumn(sheet, index));
     await pause(0);
   }
   const plan = planFor(sheet, columns, context, choices);
@@ -95,7 +95,7 @@ export async function readItems(
       index: column.index,
       header: excerpt(column.header),
       meaning: meaningOf(plan.mapping, column) ?? 'unused',
-      example: excerpt(typedText(column.sample[0] ?? column.values[0] ?? '', sheet.dialect)),
+      example: excerpt(unescapeCell(column.sample[0] ?? column.values[0] ?? '', sheet.dialect)),
     })),
     dateOrder: plan.assumedOrder,
     problem: plan.problem,

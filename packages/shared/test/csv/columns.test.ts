@@ -68,8 +68,34 @@ test.each([
     'title start deadline',
     'return',
   ],
-])('understands %s', async (header, row, meanings, type) => {
+  [
+    'Free trial,Started on,Days,Trial Cost,Monthly Fee',
+    'Dozy,2030-04-03,14,0,9.99',
+    'title start length unused amount',
+    'trial',
+  ],
+  [
+    'Product,Store / Website,Return deadline,Refund',
+    'Cap,caps.example,2030-05-01,$20',
+    'title merchant deadline amount',
+    'return',
+  ],
+  [
+    'Desc,Purch. Date,Wty Exp.,Store',
+    'Saw,2030-01-01,2031-01-01,Sparks',
+    'title start deadline merchant',
+    'warranty',
+  ],
+  ['Gift,Shop,Take back by', 'Cap,Sparks,2030-05-01', 'title merchant deadline', 'return'],
+  ['Provider,Used by,Renews', 'Tunes,Everyone,2030-05-01', 'title unused deadline', 'renewal'],
+  ['Name,Term,Renewal', 'Domain,1 year,2030-05-01', 'title period deadline', 'renewal'],
+])('maps the columns of %s', async (header, row, meanings, type) => {
   expect(await read([header, row])).toMatchObject({ meanings, items: [{ type }] });
+});
+
+test('joins a number with the unit in the next column', async () => {
+  const { items } = await read(['Name,Every,Unit,Next payment', 'Box,3,Month(s),2030-05-01']);
+  expect(items).toMatchObject([{ renewalPeriod: 'every 3 months' }]);
 });
 
 test('takes the type from a heading above the table', async () => {

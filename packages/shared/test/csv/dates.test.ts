@@ -42,6 +42,44 @@ test.each([
   });
 });
 
+test.each(['Mar-31', "Mar '31"])('parses %s as a month and a year', async (cell) => {
+  expect((await deadlines([cell])).dates).toEqual(['2031-03-01']);
+});
+
+test.each(['12 month', '12-month', '12 mon'])('parses %s as a length, not a day', async (cell) => {
+  const { items } = await read(['Item,Bought,Warranty', `Hob,2030-03-01,${cell}`]);
+  expect(items).toMatchObject([{ deadlineDate: '2031-03-01' }]);
+});
+
+describe('date ranges', () => {
+  test.each([
+    'April 4, 2030 → April 18, 2030',
+    'April 4, 2030 9:00 AM (GMT+2) → April 18, 2030 9:00 AM (GMT+2)',
+    '4/4/2030 - 4/18/2030',
+    '2030-04-04 to 2030-04-18',
+  ])('splits %s into a start date and a deadline', async (cell) => {
+    const { items } = await read(['App,Trial period,Price', `Dozy,"${cell}",$5`]);
+    expect(items).toMatchObject([
+      { type: 'trial', startDate: '2030-04-04', deadlineDate: '2030-04-18', amount: 5 },
+    ]);
+  });
+
+  test('reads a single date among ranges as the deadline', async () => {
+    const { items } = await read(['App,Trial', 'Dozy,2030-04-04 → 2030-04-18', 'Tunes,2030-05-01']);
+    expect(items[1]).toMatchObject({ startDate: null, deadlineDate: '2030-05-01' });
+  });
+
+  test('leaves a range in a text column intact', async () => {
+    const range = '2030-04-04 to 2030-04-18';
+    const { items } = await read([
+      'App,Renews,Notes',
+      `Dozy,2030-06-01,${range}`,
+      'Tunes,2030-05-01,Shared',
+    ]);
+    expect(items[0]).toMatchObject({ startDate: null, notes: range });
+  });
+});
+
 describe('day and month order', () => {
   test('the year 1 is blank even without its zeros', async () => {
     expect((await deadlines(['2031/01/02', '1/03/17'])).dates).toEqual(['2031-01-02']);

@@ -23,6 +23,14 @@ test('reads Wallos, with its escaped text and unquoted links', async () => {
   ]);
 });
 
+test('unescapes Wallos text exactly once', async () => {
+  const { items } = await read([
+    'Name,Next Payment,Paid By,Notifications',
+    '&amp;lt;b,2030-05-01,Me,Enabled',
+  ]);
+  expect(items).toMatchObject([{ title: '&lt;b' }]);
+});
+
 test('reads early Wallos, which has no cycle and misspells a header', async () => {
   expect((await readFixture('wallos-early')).items).toMatchObject([
     { type: 'renewal', category: 'Music', link: 'https://tunes.example/a,b', status: 'done' },

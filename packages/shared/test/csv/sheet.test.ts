@@ -1,5 +1,6 @@
 import { readItems } from '@betimes/shared/csv/read';
 import { readSheet, refuseIfTooLarge } from '@betimes/shared/csv/sheet/sheet';
+import fc from 'fast-check';
 import { CONTEXT, read } from './support';
 
 const [HEADER, HOB, FAN] = [
@@ -43,6 +44,7 @@ test.each([
   ['JSON', '[{"name": "Hob", "price": 3}]', /isn't a CSV/],
   ['UTF-16', Buffer.from(PLAIN, 'utf16le').toString(), /CSV UTF-8/],
   ['an open quote', [HEADER, FAN, '"Hob,$3,2031-01-01', FAN], /Row 3 has a quotation mark/],
+  ['an oversized row', `${HEADER}\n${'x'.repeat(1_200_000)}`, /Row 2 runs on/],
   ['too many rows', `${HEADER}\n${`${FAN}\n`.repeat(50_001)}`, /50,000 rows/],
   ['too many columns', `${HEADER}${',x'.repeat(200)}\n${FAN}`, /too many columns/],
 ])('refuses a file of %s, naming the cause', async (_, text, cause) => {
@@ -54,6 +56,38 @@ test.each([
 test('refuses by size from one byte past the limit', () => {
   expect(() => refuseIfTooLarge(20_000_000)).not.toThrow();
   expect(() => refuseIfTooLarge(20_000_001)).toThrow('too large');
+});
+
+test('every row of any table appears in the items, the skipped rows or the notes', async () => {
+  const headerNames =
+    'Item|Store|Bought|Warranty|Return by|Trial ends|Cancel by|Next payment|Price|Cycle|Type|Status|URL|Days';
+  const cellValues =
+    'Hob|Total|N/A|Lifetime|2031-01-01|2999-12-31|1/2/31|Feb 29|31st|9999 years|0|-4|$1e99|monthly|trial|yes|a.example|';
+  const headersArbitrary = fc.uniqueArray(fc.constantFrom(...headerNames.split('|')), {
+    minLength: 5,
+    maxLength: 6,
+  });
+  // No row is wider than the header, because a wider row of header words can be detected as one.
+  const rowArbitrary = fc
+    .array(fc.constantFrom(...cellValues.split('|')), { minLength: 4, maxLength: 5 })
+    .filter((cells) => cells.some(Boolean));
+  const rowsArbitrary = fc.array(rowArbitrary, { minLength: 1, maxLength: 5 });
+  const skipPause = async () => {};
+
+  await fc.assert(
+    fc.asyncProperty(headersArbitrary, rowsArbitrary, async (headers, rows) => {
+      const sheet = await readSheet([headers, ...rows].join('\n'), skipPause);
+      const { items, skipped, notes, problem } = await readItems(sheet, CONTEXT, {}, skipPause);
+      fc.pre(!problem);
+      const reportedRowNumbers = new Set([
+        ...items.map(({ row }) => row),
+        ...skipped.map(({ row }) => row),
+        ...notes.flatMap((note) => note.rows),
+      ]);
+      expect(reportedRowNumbers).toEqual(new Set(rows.map((_, index) => index + 2)));
+    }),
+    { seed: 7, numRuns: 400 },
+  );
 });
 
 describe('a long file', () => {

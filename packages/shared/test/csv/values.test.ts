@@ -103,3 +103,44 @@ test("keeps a row whose amount or link can't be used, with those cells in its no
   });
   expect(notes.map(({ rows }) => rows)).toEqual([[3], [3]]);
 });
+
+test.each([
+  ['Order status', 'Completed'],
+  ['Payment status', 'Complete'],
+  ['Auto-renew status', 'Off'],
+  ['Registration completed', 'Yes'],
+  ['To be cancelled?', 'No'],
+])('keeps the item active when %s is %s', async (header, cell) => {
+  expect(await withCell(header, cell)).toMatchObject({ status: 'active' });
+});
+
+test('reports which column marked a row as done', async () => {
+  const { notes } = await read([
+    'Item,Return by,Sent back?',
+    'Cap,2030-05-01,FALSE',
+    'Hat,2030-05-01,TRUE',
+  ]);
+  expect(notes).toEqual([
+    { rows: [3], message: '“Sent back?” was read as done, so there will be no reminders.' },
+  ]);
+});
+
+test.each(['Per month,Per year', '£/month,£/year', 'Payment per month,Paid per year'])(
+  'reads the amount and the period from the non-empty column of %s',
+  async (headers) => {
+    const { items } = await read([
+      `Name,${headers},Renews`,
+      'Tunes,5,,2030-05-01',
+      'Cloud,,49,2030-06-01',
+    ]);
+    expect(items).toMatchObject([
+      { amount: 5, renewalPeriod: 'monthly' },
+      { amount: 49, renewalPeriod: 'yearly' },
+    ]);
+  },
+);
+
+test('removes the page URL from a Notion relation', async () => {
+  const item = await withCell('Category', 'Music (https://www.notion.so/Music-1a2b?pvs=21)');
+  expect(item.category).toBe('Music');
+});

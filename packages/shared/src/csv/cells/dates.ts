@@ -10,7 +10,8 @@ export interface DateParts {
   day?: number;
 }
 
-const TIME_AND_AFTER = /(?:t|\b)(?:\d\d?:\d\d(?::[\d.]+)?\s*(?:[ap]\.?m\.?)?|\d\d?\s*[ap]m\b).*$/i;
+// It stops short of "→", so that a date range is never parsed as its start date.
+const TIME_SUFFIX = /(?:t|\b)(?:\d\d?:\d\d(?::[\d.]+)?\s*(?:[ap]\.?m\.?)?|\d\d?\s*[ap]m\b)[^→]*$/i;
 
 // Spreadsheets count days from here. The range runs from 1954 to 2119.
 const SERIAL = { zero: '1899-12-30', least: 20_000, most: 80_000 };
@@ -54,10 +55,18 @@ function aroundMonth(month: number, [a, b, extra]: string[]): DateParts | null {
 
 const LEAP_YEAR = 2000;
 
-/** Null if the cell is no date in that order. A time is ignored: the date counts as written. */
-export function dateParts(cell: string, order: DateOrder): DateParts | null {
-  if (cell.length > 80) return null;
-  const text = cell.replace(TIME_AND_AFTER, '').replace(/^(\d{5})[.,]\d+$/, '$1');
+// Excel's mmm-yy format. It writes a day and a month the other way round, as "27-Mar".
+const MONTH_AND_SHORT_YEAR = /^([a-z]{3,9})(?:-| ?['’])(\d\d)$/i;
+// "12 month" is a length, although "12th of the month" is a date.
+const LENGTH_IN_MONTHS = /^\d+\W*mon/i;
+
+/** Returns null if `cell` is not a date in that `order`. Any time and UTC offset are ignored. */
+function parseDateParts(cell: string, order: DateOrder): DateParts | null {
+  if (cell.length > 80 || LENGTH_IN_MONTHS.test(cell)) return null;
+  const text = cell
+    .replace(TIME_SUFFIX, '')
+    .replace(/^(\d{5})[.,]\d+$/, '$1')
+    .replace(MONTH_AND_SHORT_YEAR, '$1 20$2');
   const numbers: string[] = [];
   let month = 0;
   for (const word of wordsOf(text)) {
@@ -73,7 +82,9 @@ export function dateParts(cell: string, order: DateOrder): DateParts | null {
 
 /** 25/12/2027 has one reading, whatever order its column is in. */
 export const datePartsPreferring = (cell: string, order: DateOrder): DateParts | null =>
-  dateParts(cell, order) ?? dateParts(cell, 'day-first') ?? dateParts(cell, 'month-first');
+  parseDateParts(cell, order) ??
+  parseDateParts(cell, 'day-first') ??
+  parseDateParts(cell, 'month-first');
 
 export const wholeDate = ({ year, month, day }: DateParts): IsoDate | null =>
   year && month && day ? dateFromParts(year, month, day) : null;

@@ -5,28 +5,27 @@ import { foldForSearch } from '../../text';
 import { NUMBER_NAMES, PERIOD_NAMES, UNIT_NAMES } from '../vocabulary/values';
 import { leadingPhrase, wordsOf } from '../vocabulary/words';
 
-const BETWEEN_COUNT_AND_UNIT = /\b(calendar|full)\b/g;
+const STOP_WORDS = /\b(calendar|full|and|limited|within)\b/g;
 
 function wholeLength(count: number, unit: Unit): Length | null {
   if (unit === 'years' && !Number.isInteger(count)) return wholeLength(count * 12, 'months');
   return Number.isInteger(count) && count <= LIMITS.lengthCount ? { count, unit } : null;
 }
 
-/** The parts of "1 year 6 months", "90-day" or "2". A bare number takes its header's unit. */
+/** Parses "1 year 6 months", "90-day" or "2". A number without a unit uses `headerUnit`. */
 export function readLengths(cell: string, headerUnit: Unit | null): Length[] | null {
-  const text = foldForSearch(cell)
-    .replace(BETWEEN_COUNT_AND_UNIT, '')
-    .replace(/\band\b|^limited/g, '');
+  if (/^-|[$€£%]/.test(cell)) return null;
+  const text = foldForSearch(cell).replace(STOP_WORDS, '');
   const tokens: string[] = text.match(/\d+(?:[.,]\d+)?|[a-z]+/g) ?? [];
   if (tokens.length === 1 && headerUnit) tokens.push(headerUnit);
 
   const lengths: Length[] = [];
-  // It stops at the first other word, so "2 years parts, 1 year labor" isn't added up.
-  for (let at = 0; at < tokens.length; at += 2) {
-    const [number = '', name = ''] = tokens.slice(at, at + 2);
-    const unit = UNIT_NAMES.get(name);
-    const length =
-      unit && wholeLength(Number(NUMBER_NAMES.get(number) ?? number.replace(',', '.')), unit);
+  // Stops at the first unknown token, so "2 years parts, 1 year labor" is not summed.
+  for (let index = 0; index < tokens.length; index += 2) {
+    const [countToken = '', unitToken = ''] = tokens.slice(index, index + 2);
+    const count = Number(NUMBER_NAMES.get(countToken) ?? countToken.replace(',', '.'));
+    const unit = UNIT_NAMES.get(unitToken);
+    const length = unit && wholeLength(count, unit);
     if (!length || !continues(lengths.at(-1), length)) break;
     lengths.push(length);
   }

@@ -59,32 +59,33 @@ export const widthOf = ({ headers, rows }: Sheet): number =>
   headers.length ||
   rows.reduce((most, { cells }) => Math.max(most, cells.map(Boolean).lastIndexOf(true) + 1), 0);
 
-export function columnAt({ headers, rows }: Sheet, index: number): Column {
-  const units = rows[0] && isUnitsRow(rows[0]) ? rows[0] : null;
-  const distinct = new Set<string>();
+export function buildColumn({ headers, rows }: Sheet, index: number): Column {
+  const unitsRow = rows[0] && isUnitsRow(rows[0]) ? rows[0] : null;
+  const distinctValues = new Set<string>();
   for (const row of rows) {
     const cell = row.cells[index];
-    if (cell && row !== units && cell !== headers[index]) distinct.add(cell);
+    if (cell && row !== unitsRow && cell !== headers[index]) distinctValues.add(cell);
   }
-  const values = [...distinct];
+  const values = [...distinctValues];
 
-  const written = `${headers[index] ?? ''} ${units?.cells[index] ?? ''}`.trim();
-  const markToken = written
+  const headerText = `${headers[index] ?? ''} ${unitsRow?.cells[index] ?? ''}`.trim();
+  const currencyToken = headerText
     .split(/[\s()[\]/_,]+/, 20)
     .find((token) => !NOT_A_MARK.test(token) && currencyMark(token));
-  const words = headerWordsOf(written).filter((word) => word !== markToken?.toLowerCase());
+  const words = headerWordsOf(headerText).filter((word) => word !== currencyToken?.toLowerCase());
   const header = headers[index] || `Column ${letters(index)}`;
-  const fullWords = words.filter((word) => word.length > 1);
+  const multiLetterWords = words.filter((word) => word.length > 1);
+  // Headers such as "USD" and "£/month" name an amount column without a word for it.
+  const impliesAmount = currencyToken && words.every((word) => word === 'per' || readPeriod(word));
   return {
     index,
     header,
     label: capitalised(words.filter((word) => word !== 'field').join(' ')) || header,
-    // A header that is only "£" or "USD" stands over amounts.
-    words: words.length === 0 && markToken ? ['amount'] : words,
+    words: impliesAmount ? ['amount', ...words] : words,
     values,
     sample: values.slice(0, SAMPLE_SIZE).filter((cell) => !placeholderIn(cell)),
     unit: words.map((word) => UNIT_NAMES.get(word)).find(Boolean) ?? null,
-    period: fullWords.map((word) => readPeriod(word)).find(Boolean) ?? null,
-    mark: markToken ? currencyMark(markToken) : null,
+    period: multiLetterWords.map((word) => readPeriod(word)).find(Boolean) ?? null,
+    mark: currencyToken ? currencyMark(currencyToken) : null,
   };
 }

@@ -2,7 +2,7 @@ import { datePartsPreferring, wholeDate } from '../cells/dates';
 import { MEANINGS, REPEATABLE, type Choices, type Meaning } from '../reading';
 import { matches } from '../sheet/headers';
 import { HEADER_RULES } from '../vocabulary/headerRules';
-import { MAKER, REMINDER } from '../vocabulary/headerWords';
+import { MAKER, REMINDER, RENEWAL } from '../vocabulary/headerWords';
 import { hasAny } from '../vocabulary/words';
 import { holdsNotes, type Column, type Mapping } from './column';
 import { fits, isDate, isType, isWordy, LOOKS_LIKE, share } from './fit';
@@ -35,79 +35,89 @@ const latestDate = ({ sample }: Column) =>
     .sort()
     .at(-1) ?? '';
 
-/** Fills the gaps that headers left from what the values look like. Returns those columns. */
-function byValues(columns: Column[], mapping: Mapping): Column[] {
-  const guessed: Column[] = [];
-  const free = () => columns.filter((column) => !meaningOf(mapping, column));
-  const open = (meaning: Meaning) => mapping[meaning].filter((column) => columns.includes(column));
-  function guess(meaning: Meaning, candidates: Column[], count = 1) {
+/** Infers from cell values each meaning that no header supplied. Returns the inferred columns. */
+function inferMeanings(columns: Column[], mapping: Mapping): Column[] {
+  const inferredColumns: Column[] = [];
+  const getUnmappedColumns = () => columns.filter((column) => !meaningOf(mapping, column));
+  const getMappedColumns = (meaning: Meaning) =>
+    mapping[meaning].filter((column) => columns.includes(column));
+
+  /** Returns the unmapped columns in which most sampled cells satisfy `predicate`. */
+  const findColumns = (predicate: (cell: string, column: Column) => unknown) =>
+    getUnmappedColumns().filter((column) => share(column, predicate) > 0.5);
+
+  /** Sorted by latest date, descending. A serial such as 46000 needs "date" in its header. */
+  const findDateColumns = () =>
+    findColumns(
+      (cell, column) => (/\D/.test(cell) || column.words.includes('date')) && isDate(cell, column),
+    )
+      .filter((column) => !hasAny(column.words, REMINDER))
+      .sort((a, b) => (latestDate(a) < latestDate(b) ? 1 : -1));
+
+  function inferMeaning(meaning: Meaning, candidates: Column[], maxCount = 1) {
     if (mapping[meaning].length > 0) return;
-    for (const column of candidates.slice(0, count)) {
+    for (const column of candidates.slice(0, maxCount)) {
       move(mapping, column, meaning);
-      guessed.push(column);
+      inferredColumns.push(column);
     }
   }
 
-  const latestFirst = () =>
-    free()
-      .filter((column) => !hasAny(column.words, REMINDER))
-      // Without a header to say so, 46000 is no date.
-      .filter(
-        (column) =>
-          share(
-            column,
-            (cell) => (/\D/.test(cell) || column.words.includes('date')) && isDate(cell, column),
-          ) > 0.5,
-      )
-      .sort((a, b) => (latestDate(a) < latestDate(b) ? 1 : -1));
-  if (mapping.length.length === 0) guess('deadline', latestFirst());
-  guess(
+  if (mapping.length.length === 0) inferMeaning('deadline', findDateColumns());
+  inferMeaning(
     'start',
-    latestFirst()
+    findDateColumns()
       .filter(
         ({ words }) => words.length <= 1 && !HEADER_RULES.some((rule) => matches(words, rule)),
       )
       .reverse(),
   );
-  guess(
+  inferMeaning(
     'type',
-    open('category').filter((column) => share(column, isType) === 1),
+    getMappedColumns('category').filter((column) => share(column, isType) === 1),
   );
-  guess(
+  inferMeaning(
     'period',
-    free().filter(
-      (column) =>
-        fits(column, 'period') &&
-        share(column, (cell) => !/^\d/.test(cell) && LOOKS_LIKE.period(cell, column)) > 0.5,
+    findColumns((cell, column) => !/^\d/.test(cell) && LOOKS_LIKE.period(cell, column)).filter(
+      (column) => fits(column, 'period'),
     ),
   );
-  guess(
+  // In a sheet with a renewal date, a "Term" of 1 year is the renewal period.
+  if (mapping.deadline.some(({ words }) => hasAny(words, RENEWAL) || words.includes('next'))) {
+    inferMeaning(
+      'period',
+      getMappedColumns('length').filter(
+        ({ words }) => words[0] === 'period' || words[0] === 'term',
+      ),
+    );
+  }
+  inferMeaning(
     'amount',
-    free().filter(
-      (column) =>
-        share(column, (cell) => /^\d+[.,]\d\d$/.test(cell) || LOOKS_LIKE.amount(cell)?.mark) > 0.5,
-    ),
+    findColumns((cell) => /^\d+[.,]\d\d$/.test(cell) || LOOKS_LIKE.amount(cell)?.mark),
   );
-  guess(
+  inferMeaning(
     'link',
-    free().filter((column) => share(column, (cell) => /^(https?:|www\.)/i.test(cell)) > 0.5),
+    findColumns((cell) => /^(https?:|www\.)/i.test(cell)),
   );
 
-  guess(
+  inferMeaning(
     'title',
-    open('notes').filter(({ words }) => words.every((word) => MAKER.has(word))),
+    getMappedColumns('notes').filter(({ words }) => words.every((word) => MAKER.has(word))),
     2,
   );
-  guess('title', open('merchant'));
-  guess(
-    'title',
-    free().filter((column) => share(column, isWordy) > 0.5),
-  );
-  guess(
+  // The merchant is the title, unless a text column on its left has at least as many distinct values.
+  const textColumns = findColumns(isWordy);
+  for (const merchant of getMappedColumns('merchant')) {
+    const titleColumn = textColumns.find(
+      ({ index, values }) => index < merchant.index && values.length >= merchant.values.length,
+    );
+    inferMeaning('title', [titleColumn ?? merchant]);
+  }
+  inferMeaning('title', textColumns);
+  inferMeaning(
     'type',
-    free().filter((column) => share(column, isType) === 1),
+    getUnmappedColumns().filter((column) => share(column, isType) === 1),
   );
-  return guessed;
+  return inferredColumns;
 }
 
 /** Gives columns their meanings: as the owner chose, else by header, else by their values. */
@@ -125,7 +135,7 @@ export function mapColumns(columns: Column[], chosen: Choices['meanings'] = {}) 
     (meaning) => meaning !== 'notes' && meaning !== 'unused',
   );
   byHeaders(others, mapping, settled);
-  const guessed = byValues(others, mapping);
+  const guessed = inferMeanings(others, mapping);
   mapping.notes.sort(
     (a, b) => Number(holdsNotes(b)) - Number(holdsNotes(a)) || (a.label < b.label ? -1 : 1),
   );

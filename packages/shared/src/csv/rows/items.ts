@@ -8,7 +8,7 @@ import { periodName } from '../../words';
 import { readReminderDays, readTime } from '../cells/reminders';
 import { startOf } from './dates';
 import { deadlinesOf, reasonForNone } from './deadlines';
-import { statedTypeOf, statusOf, typeOf } from './keywords';
+import { statedTypeOf, readRowStatus, typeOf } from './keywords';
 import { moneyOf } from './money';
 import { perValue, type RowReader } from './rowReader';
 import { categoryOf, linkIn, nameOf, notesOf, titleOf, withinLimit } from './texts';
@@ -30,7 +30,7 @@ function sharedFields(row: RowReader, currency: string) {
     merchant: withinLimit(row, 'merchant', merchant, LIMITS.merchant),
     reference: withinLimit(row, 'number', nameOf(row, 'reference'), LIMITS.reference),
     link: row.value('link', linkIn) ?? '',
-    status: statusOf(row),
+    status: readRowStatus(row),
     alertTime: row.value('alertTime', timeIn) ?? defaults.alertTime,
     reminderOffsets:
       row.value('reminders', remindersIn) ??

@@ -3,28 +3,33 @@ import type { Period } from '../../period';
 import { datePartsPreferring, wholeDate } from '../cells/dates';
 import { readAnswer, readStatus, typeAmong } from '../cells/keywords';
 import { TRIAL } from '../vocabulary/headerWords';
-import { RENEWED_THINGS, STATUS_NAMES, TYPE_VALUES } from '../vocabulary/values';
+import { RENEWED_THINGS, TYPE_VALUES } from '../vocabulary/values';
 import { hasAny, wordsOf } from '../vocabulary/words';
 import type { Deadline } from './deadlines';
 import { perValue, type RowReader } from './rowReader';
 
-const statusIn = perValue((cell, column, { context, orderOf }): Status | null => {
-  // A header such as "Active" or "Cancelled on" asks a question, and a past date answers yes.
-  const asked = column.words.map((word) => STATUS_NAMES.get(word)).find(Boolean) ?? 'active';
+const readStatusCell = perValue((cell, column, { context, orderOf }): Status | null => {
+  // Under a header such as "Active" or "Cancelled on", the cell is a boolean. A past date is true.
+  const headerStatus =
+    readStatus(column.header) ?? column.words.map(readStatus).find(Boolean) ?? 'active';
   const date = wholeDate(datePartsPreferring(cell, orderOf(column)) ?? {});
-  const answer = date && asked !== 'active' ? date <= context.today : readAnswer(cell);
-  if (answer === null) return readStatus(cell);
-  if (answer) return asked;
-  return asked === 'active' ? 'done' : 'active';
+  const flag = date && headerStatus !== 'active' ? date <= context.today : readAnswer(cell);
+  if (flag === null) return readStatus(cell);
+  if (flag) return headerStatus;
+  return headerStatus === 'active' ? 'done' : 'active';
 });
 
-/** Where several columns speak, archived outweighs done, and done outweighs active. */
-export function statusOf(row: RowReader): Status {
+/** With several status columns, the precedence is archived, then done, then active. */
+export function readRowStatus(row: RowReader): Status {
   let status: Status = 'active';
   for (const column of row.plan.mapping.status) {
-    const stated = statusIn(row, column);
-    if (!stated && row.text(column)) row.keep(column, "doesn't say active, done or archived");
-    if (stated && STATUSES.indexOf(stated) > STATUSES.indexOf(status)) status = stated;
+    const cellStatus = readStatusCell(row, column);
+    if (!cellStatus && row.text(column)) row.keep(column, "doesn't say active, done or archived");
+    if (!cellStatus || STATUSES.indexOf(cellStatus) <= STATUSES.indexOf(status)) continue;
+    status = cellStatus;
+    if (row.plan.sheet.dialect !== 'betimes') {
+      row.remarks.push(`“${column.header}” was read as ${status}, so there will be no reminders.`);
+    }
   }
   return status;
 }

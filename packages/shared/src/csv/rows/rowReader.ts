@@ -3,7 +3,7 @@ import { placeholderIn } from '../cells/keywords';
 import type { Column } from '../columns/column';
 import type { Plan } from '../columns/plan';
 import type { Meaning } from '../reading';
-import { typedText } from '../sheet/dialects';
+import { unescapeCell } from '../sheet/dialects';
 
 /** A cell on one short line, for a message. */
 export const excerpt = (cell: string): string =>
@@ -23,7 +23,7 @@ export function perValue<Result>(read: (cell: string, column: Column, plan: Plan
 }
 
 const textIn = perValue((cell, _, { sheet: { dialect } }) =>
-  dialect !== 'betimes' && placeholderIn(cell) === 'nothing' ? '' : typedText(cell, dialect),
+  dialect !== 'betimes' && placeholderIn(cell) === 'nothing' ? '' : unescapeCell(cell, dialect),
 );
 
 /** One row while it is read, with all that the owner must be told about it. */

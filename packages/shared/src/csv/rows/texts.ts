@@ -3,7 +3,7 @@ import { hostOf, withScheme } from '../../link';
 import { fitsIn, shorten, storableText } from '../../text';
 import { counted } from '../../words';
 import { holdsNotes, type Column } from '../columns/column';
-import { typedText } from '../sheet/dialects';
+import { unescapeCell } from '../sheet/dialects';
 import { NO_CATEGORY } from '../vocabulary/values';
 import type { RowReader } from './rowReader';
 
@@ -33,7 +33,7 @@ export const titleOf = (row: RowReader): string =>
   oneLine(
     row,
     row.plan.mapping.title
-      .map((column) => typedText(row.cell(column), row.plan.sheet.dialect))
+      .map((column) => unescapeCell(row.cell(column), row.plan.sheet.dialect))
       .join(' '),
   );
 

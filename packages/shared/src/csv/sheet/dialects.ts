@@ -25,15 +25,19 @@ export function dialectOf(headers: string[]): Dialect {
 
 const ESCAPES: Record<string, string> = { amp: '&', '#039': "'", quot: '"', lt: '<', gt: '>' };
 
-/** A cell's text as its owner typed it. */
-export const typedText = (cell: string, dialect: Dialect): string =>
-  dialect === 'wallos'
-    ? // Each edit in Wallos can escape the text once more.
-      cell.replace(
-        /&(?:amp;)*(amp|#039|quot|lt|gt);/g,
-        (whole, name: string) => ESCAPES[name] ?? whole,
-      )
-    : unguardFormula(cell);
+// Notion exports a relation as the related page's title followed by its URL.
+const NOTION_PAGE_URL = / \(https:\/\/www\.notion\.so\/[^\s)]+\)/g;
+
+/** Removes what the exporting program added to the text of `cell`. */
+export function unescapeCell(cell: string, dialect: Dialect): string {
+  if (dialect === 'wallos') {
+    return cell.replace(
+      /&(amp|#039|quot|lt|gt);/g,
+      (entity, name: string) => ESCAPES[name] ?? entity,
+    );
+  }
+  return unguardFormula(dialect === 'plain' ? cell.replace(NOTION_PAGE_URL, '') : cell);
+}
 
 /** In a Wallos export a comma in a link splits it. The link runs up to the state that follows it. */
 export function withWholeLinks(headers: string[], rows: Row[]): Row[] {

@@ -12,6 +12,7 @@ export interface Row {
 }
 
 const SLICE_CHARACTERS = 100_000;
+const MAX_ROW_LENGTH = 1_000_000;
 const OPENING_ROWS = 100;
 // Excel can save a whole sheet of blank rows beneath the data, but no more than this.
 const SPREADSHEET_ROWS = 2 ** 20 + 1;
@@ -66,18 +67,28 @@ function refuseOpenQuote({ data, errors }: Papa.ParseResult<string[]>, before: n
   }
 }
 
-/** Every row that isn't blank, with its cells trimmed. */
-export function allRows(text: string, delimiter: string, pause: Pause): Promise<Row[]> {
+/** Parses `text` in chunks into its non-blank rows, with trimmed cells. */
+export function parseRows(text: string, delimiter: string, pause: Pause): Promise<Row[]> {
   const rows: Row[] = [];
-  let records = 0;
+  let recordCount = 0;
+  let chunkCount = 0;
 
-  async function take(slice: Papa.ParseResult<string[]>) {
-    refuseOpenQuote(slice, records);
-    for (const row of filledRows(slice.data, records)) rows.push(row);
-    records += slice.data.length;
-    if (rows.length > LIMITS.csvRows + OPENING_ROWS || records > SPREADSHEET_ROWS)
+  async function appendChunk(chunk: Papa.ParseResult<string[]>) {
+    refuseOpenQuote(chunk, recordCount);
+    for (const row of filledRows(chunk.data, recordCount)) rows.push(row);
+    recordCount += chunk.data.length;
+    chunkCount += 1;
+    if (rows.length > LIMITS.csvRows + OPENING_ROWS || recordCount > SPREADSHEET_ROWS)
       throw tooManyRows();
-    await pause(slice.meta.cursor / text.length);
+    // Papa reparses an incomplete row with every chunk, which takes quadratic time.
+    const incompleteRowLength = chunkCount * SLICE_CHARACTERS - chunk.meta.cursor;
+    if (incompleteRowLength > MAX_ROW_LENGTH) {
+      throw new Refusal(
+        "This file can't be read",
+        `Row ${recordCount + 1} runs on for over a million characters. Look for a quotation mark that is never closed.`,
+      );
+    }
+    await pause(chunk.meta.cursor / text.length);
   }
 
   return new Promise((resolve, reject) => {
@@ -85,9 +96,9 @@ export function allRows(text: string, delimiter: string, pause: Pause): Promise<
       delimiter,
       newline: newlineOf(text.slice(0, SLICE_CHARACTERS)),
       chunkSize: SLICE_CHARACTERS,
-      chunk(slice: Papa.ParseResult<string[]>, parser: Papa.Parser) {
+      chunk(chunk: Papa.ParseResult<string[]>, parser: Papa.Parser) {
         parser.pause();
-        take(slice)
+        appendChunk(chunk)
           .then(() => parser.resume())
           .catch(reject);
       },

@@ -1,10 +1,12 @@
 import { LIMITS, MEGABYTE } from '../../limits';
 import { Refusal } from '../../refusal';
 import type { Pause } from '../reading';
+import { splitDateRanges } from './dateRanges';
 import { dialectOf, withWholeLinks, type Dialect } from './dialects';
 import { hasDate, headerScore } from './headers';
-import { allRows, openingRows, tooManyRows, type Row } from './records';
+import { openingRows, parseRows, tooManyRows, type Row } from './records';
 import { rejoined } from './strayCommas';
+import { mergeUnitColumns } from './unitColumns';
 
 export interface Sheet {
   /** Empty if the file has no header row. */
@@ -64,42 +66,42 @@ function layoutWith(text: string, delimiter: string) {
   return { delimiter, ...best };
 }
 
-/** Splits a file's text into a header and rows. Refuses what is no table. */
+/** Parses `fileText` into headers and rows. Throws a `Refusal` if it is not a table. */
 export async function readSheet(fileText: string, pause: Pause): Promise<Sheet> {
   // Excel hides its "sep=" line, so that line has no row number.
   const text = fileText.replace(/^\ufeff?("?sep=.*(\r\n?|\n))?/i, '');
   if (!/\S/.test(text)) throw new Refusal('This file is empty');
-  // UTF-16 without a BOM passes for UTF-8, with a NUL beside each letter.
+  // UTF-16 without a BOM is valid UTF-8, with a NUL beside each ASCII character.
   if (/^.?\0.\0/.test(text)) throw notUtf8();
   if (/^\s*(\[\s*)?\{\s*"|^\s*<[!?a-z]|^%PDF/i.test(text.slice(0, 100))) {
     throw new Refusal("This file isn't a CSV", 'Export your list as CSV, and choose that file.');
   }
 
-  const { delimiter, header, score } = DELIMITERS.map((each) => layoutWith(text, each)).reduce(
-    (best, layout) => (layout.score > best.score ? layout : best),
-  );
-  const all = await allRows(text, delimiter, pause);
-  if (score === 0 && all.every((row) => filledCount(row) < 2)) {
+  const { delimiter, header, score } = DELIMITERS.map((candidate) =>
+    layoutWith(text, candidate),
+  ).reduce((best, layout) => (layout.score > best.score ? layout : best));
+  const allRows = await parseRows(text, delimiter, pause);
+  if (score === 0 && allRows.every((row) => filledCount(row) < 2)) {
     throw new Refusal(
       'This file has no columns',
       'Betimes needs a title and a date on each row, with commas, semicolons or tabs between them.',
     );
   }
-  refuseIfTooWide(all);
+  refuseIfTooWide(allRows);
 
-  const headerAt = all.findIndex((row) => row.number === header?.number);
-  let rows = all.slice(headerAt + 1);
+  const headerIndex = allRows.findIndex((row) => row.number === header?.number);
+  let rows = allRows.slice(headerIndex + 1);
   if (rows.length === 0) throw new Refusal('This file has no rows', 'It holds only a header.');
   if (rows.length > LIMITS.csvRows) throw tooManyRows();
 
-  const headers = all[headerAt]?.cells.slice(0, MOST_COLUMNS) ?? [];
+  const headers = allRows[headerIndex]?.cells.slice(0, MOST_COLUMNS) ?? [];
   const dialect = dialectOf(headers);
   if (dialect === 'wallos') rows = withWholeLinks(headers, rows);
   else if (header && delimiter === ',') rows = rows.map((row) => rejoined(row, headers.length));
-  return {
+  return splitDateRanges({
     headers,
-    above: all.slice(0, Math.max(headerAt, 0)),
-    rows,
+    above: allRows.slice(0, Math.max(headerIndex, 0)),
+    rows: mergeUnitColumns(headers, rows),
     dialect,
-  };
+  });
 }

@@ -28,11 +28,18 @@ const certain = true;
 const lastResort = true;
 const wordy = true;
 
+const PERIOD_UNITS = words('week month quarter year annum');
+
 // A price of 45000 would pass for a spreadsheet's serial date.
 const NOT_A_DATE = words(W.MONEY, W.IDENTIFIER);
 const NOT_A_DEADLINE = words(W.REMINDER, NOT_A_DATE, 'maintenance inspection calibration card');
 const NOT_AHEAD = words(NOT_A_DEADLINE, W.PAST);
 const NOT_A_LENGTH = words(W.MONEY, W.END, W.REMINDER, 'notice grace scope');
+// "Order status: Completed" and "To be cancelled: No" must not mark the item as done.
+const NOT_A_STATUS = words(
+  W.REMINDER,
+  'order delivery shipping shipment payment auto autopay registration rebate setup to be can',
+);
 const NOT_A_NAME = words(W.IDENTIFIER, W.CONTACT, 'type category status user owner account file');
 
 /**
@@ -66,9 +73,13 @@ export const HEADER_RULES: HeaderRule[] = [
   rule('start', [W.COVER, 'start starts begins']),
   rule('start', [W.START], { unless: NOT_A_DATE }),
   rule('deadline', [W.COVER], { unless: words(NOT_A_DEADLINE, 'claim registered sent received') }),
-  rule('start', ['delivered delivery received arrived install installed invoice receipt from'], {
-    unless: NOT_A_DATE,
-  }),
+  rule(
+    'start',
+    ['delivered delivery received arrived install installed invoice receipt sale from'],
+    {
+      unless: NOT_A_DATE,
+    },
+  ),
   rule('start', [words(W.PAST, 'paid renewed registered registration')], {
     unless: words(NOT_A_DATE, 'to'),
   }),
@@ -77,15 +88,19 @@ export const HEADER_RULES: HeaderRule[] = [
     unless: NOT_A_DEADLINE,
   }),
 
+  // These precede the period rules, which would read 5 under "Per month" as every 5 months.
+  rule('amount', ['per', PERIOD_UNITS], { alone }),
+  rule('amount', ['per', PERIOD_UNITS, words(W.BILLING, 'paid')]),
+
   rule('length', [W.COVER, words(W.LENGTH, 'days months years')], {
     unless: NOT_A_LENGTH,
     certain,
   }),
-  rule('length', [W.COVER], { unless: words(NOT_A_LENGTH, W.IDENTIFIER, W.NOTES) }),
+  rule('length', [W.COVER], { unless: words(NOT_A_LENGTH, W.IDENTIFIER, W.NOTES, 'refund') }),
   rule('period', ['cycle frequency freq interval recurrence cadence often every repeat repeats']),
   rule('period', [words(W.BILLING, W.RENEWAL)], { unless: words(W.MONEY, W.END, 'notice days') }),
   rule('length', [words(W.LENGTH, 'contract')], { unless: NOT_A_LENGTH }),
-  rule('length', ['weeks months years'], { alone }),
+  rule('length', ['days weeks months years'], { alone }),
   rule('period', ['period term plan type schedule recurring per paid'], { unless: NOT_A_LENGTH }),
 
   rule('amount', [W.PRICE, words(W.RENEWAL, 'after then regular')], { unless: words('tax') }),
@@ -94,7 +109,7 @@ export const HEADER_RULES: HeaderRule[] = [
   rule('amount', [W.PRICE], {
     unless: words(W.WARRANTY, 'trial refund shipping repair replacement'),
   }),
-  rule('amount', ['monthly yearly annual annually'], { alone }),
+  rule('amount', ['weekly monthly quarterly yearly annual annually'], { alone }),
   rule('amount', [words(W.MONEY, 'paid much then')], { lastResort, unless: W.RETURN }),
   rule('amount', [words(W.BILLING, 'refund per after')], {
     lastResort,
@@ -102,12 +117,17 @@ export const HEADER_RULES: HeaderRule[] = [
   }),
 
   rule('type', ['type kind']),
-  rule('type', [W.TRIAL]),
-  rule('status', ['status state']),
-  rule('status', [
-    'archived inactive disabled cancelled canceled done completed returned refunded claimed',
-  ]),
-  rule('status', ['active'], { unless: words(W.REMINDER, W.WARRANTY) }),
+  rule('type', [W.TRIAL], {
+    unless: words(W.MONEY, W.START, W.END, 'active cancelled canceled used shipping returns'),
+  }),
+  rule('status', ['status state'], { unless: NOT_A_STATUS }),
+  rule(
+    'status',
+    ['archived inactive disabled cancelled canceled done completed returned refunded claimed'],
+    { unless: NOT_A_STATUS },
+  ),
+  rule('status', ['sent', 'back'], { alone }),
+  rule('status', ['active'], { unless: words(NOT_A_STATUS, W.WARRANTY) }),
   // Early versions of Wallos misspell it.
   rule('category', ['category categories categpry cat'], { unless: words('sub') }),
   rule('category', ['group genre department folder class'], { wordy }),
@@ -116,8 +136,10 @@ export const HEADER_RULES: HeaderRule[] = [
     unless: words(W.COVER, W.BILLING, W.RENEWAL, 'plan card account'),
   }),
   rule('link', [words(W.CANCEL, W.RETURN, 'manage claim')]),
-  rule('link', ['url link website web site page portal']),
-  rule('merchant', [W.MERCHANT], { unless: words(NOT_A_NAME, W.WARRANTY, 'url link website') }),
+  rule('link', ['url link']),
+  rule('merchant', [W.MERCHANT], { alone }),
+  rule('merchant', [W.MERCHANT], { wordy, unless: words(NOT_A_NAME, W.WARRANTY, 'url link') }),
+  rule('link', ['website web site page portal']),
   rule('merchant', ['purchase purchased bought ordered', 'from at where place location'], {
     wordy,
   }),
@@ -128,7 +150,7 @@ export const HEADER_RULES: HeaderRule[] = [
   rule('title', ['name'], { alone, lastResort }),
   rule('title', [W.THING], { alone, lastResort, wordy }),
   rule('title', [words(W.THING, W.NAME, 'what')], { lastResort, wordy, unless: NOT_A_NAME }),
-  rule('title', ['description trial purchase bill policy contract platform'], {
+  rule('title', ['description desc subject trial purchase bill policy contract platform'], {
     alone,
     lastResort,
     wordy,
@@ -137,7 +159,7 @@ export const HEADER_RULES: HeaderRule[] = [
   rule('notes', [W.NOTES]),
   rule('notes', [words(W.MAKER, W.MERCHANT, W.CANCEL, W.CONTACT, 'serial order url link website')]),
   rule('notes', [
-    'plan tier method scope location room tags labels notice reason size color colour',
+    'status plan tier method scope location place room tags labels notice reason size color colour',
   ]),
 ];
 

@@ -4,7 +4,7 @@ import { words, type Words } from './words';
 export const TRIAL = words('trial trials free');
 export const RETURN = words('return returns returnable refund refundable exchange');
 export const WARRANTY = words(
-  'warranty warranties warrantee guarantee guarantees guaranty guaranteed applecare',
+  'warranty warranties wty warr warrantee guarantee guarantees guaranty guaranteed applecare',
 );
 export const RENEWAL = words('renew renews renewal renewals renewing rebill');
 export const CANCEL = words('cancel cancellation cancelation');
@@ -23,12 +23,12 @@ export const THING =
   domain expense`);
 export const MERCHANT =
   words(`merchant store shop retailer vendor seller supplier provider company dealer
-  payee biller registrar insurer`);
-export const MAKER = words('brand make maker manufacturer model');
+  outlet payee biller registrar insurer`);
+export const MAKER = words('brand make maker manufacturer mfr model');
 export const CONTACT = words('phone tel email mail contact address login username support');
 export const IDENTIFIER = words('id no nr num number numbers ref reference code');
 export const NOTES = words(
-  'note notes comment comments remark remarks memo description details info',
+  'note notes comment comments remark remarks memo description desc details info',
 );
 
 export const PRICE = words('price cost amount amt fee fees');
@@ -37,7 +37,7 @@ export const MONEY = words(PRICE, 'total value rate premium spend spent');
 export const START =
   words(`start starts started starting begin begins began purchase purchased bought buy
   order ordered sign signed signup join joined subscribed since acquired acquisition activated
-  activation effective issue issued opened dop`);
+  activation effective issue issued opened dop purch inception commenced commencement`);
 export const END =
   words(`end ends ending expire expires expired expiring expiry expiration exp until till
   through thru deadline finish finishes cutoff`);
@@ -68,6 +68,8 @@ export const TYPE_HINTS: [ItemType, Words][] = [
     words(`subscription subscriptions membership memberships cycle frequency recurring
     recurrence billing billed bills monthly yearly annual`),
   ],
+  ['trial', CANCEL],
+  ['return', words('back')],
   [
     'warranty',
     words(MAKER, 'serial purchase purchased bought appliance device equipment asset coverage'),

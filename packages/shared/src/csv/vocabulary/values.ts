@@ -91,7 +91,8 @@ export const STATUS_NAMES = phrases<Status>({
     due, overdue, paid, unpaid, expired, expiring, expires, in, under, out of warranty, trial, free trial,
     on trial, trialing, subscribed, renewing, renewed, auto, keep, keeping, to, not, will, ok, deciding`,
   done: `done, inactive, not active, disabled, cancelled, canceled, unsubscribed, stopped, ended,
-    terminated, discontinued, closed, complete, completed, finished, returned, refunded, claimed`,
+    terminated, discontinued, closed, complete, completed, finished, returned, refunded, claimed,
+    sent back`,
   archived: 'archived, archive',
 });
 
