@@ -43,13 +43,13 @@ test('exports a header and a row for each item, with the notes quoted', async ({
 
 test('imports with a changed column, type and date order', async ({ page, phone }) => {
   await pick(phone, SHEET);
-  await expect(page.getByText('Claim by Jul 8, 2027 · $210.00')).toBeVisible();
+  await expect(page.getByText('Claim by Jul 8, 2027 $210.00')).toBeVisible();
   await expect(page.getByRole('group', { name: /Row 4 · Knife, It lasts for life/ })).toBeVisible();
 
   await change(page, /^Shelf, Left out/, 'Category');
   await change(page, /^Import as/, 'Return');
   await change(page, /^Date order/, 'Day first');
-  await expect(page.getByText('Return by Aug 7, 2027 · $210.00 · Camping')).toBeVisible();
+  await expect(page.getByText('Return by Aug 7, 2027 $210.00 · Camping')).toBeVisible();
 
   await button(page, 'Import 2 deadlines').click();
   await phone.answerPrompt('Allow');

@@ -33,10 +33,10 @@ const ICONS: Record<Meaning, IconName | React.JSX.Element> = {
   unused: <IconDisc name="remove-outline" tone="quiet" />,
 };
 
-/** Which column was taken for what. */
+/** Lists the column mapping, and lets the owner override it. */
 export function Columns({ preview: { columns, choices }, onChange }: CorrectionProps) {
-  const filled = columns.filter(({ example }) => example);
-  if (filled.length === 0) return null;
+  const nonEmptyColumns = columns.filter(({ example }) => example);
+  if (nonEmptyColumns.length === 0) return null;
 
   async function chooseMeaning({ index, header, meaning: current }: ReadColumn) {
     const meaning = await choose(
@@ -55,19 +55,21 @@ export function Columns({ preview: { columns, choices }, onChange }: CorrectionP
   return (
     <Section title="Columns">
       <RowGroup>
-        {filled.map((column) => (
+        {nonEmptyColumns.map((column) => (
           <Row
             key={column.index}
             icon={ICONS[column.meaning]}
             label={column.header}
-            hint={`${MEANING_NAMES[column.meaning]} · ${column.example}`}
+            hint={column.example}
+            value={MEANING_NAMES[column.meaning]}
             onPress={() => chooseMeaning(column)}
           />
         ))}
       </RowGroup>
-      {filled.length < columns.length && (
+      {nonEmptyColumns.length < columns.length && (
         <Footnote>
-          {counted(columns.length - filled.length, 'other column is', 'other columns are')} empty.
+          {counted(columns.length - nonEmptyColumns.length, 'other column is', 'other columns are')}{' '}
+          empty.
         </Footnote>
       )}
     </Section>

@@ -1,9 +1,9 @@
 import type { Choices } from '@betimes/shared/csv/reading';
-import type { DateOrder } from '@betimes/shared/dateOrder';
+import { dateOrderOf, type DateOrder } from '@betimes/shared/dateOrder';
 import { ITEM_TYPES, TYPE_NAMES, type ItemType } from '@betimes/shared/item/kinds';
 import { choose } from '../../components/overlays/dialogs';
 import { Row, RowGroup } from '../../components/Rows';
-import { useFormat } from '../../store/services';
+import { useFormat, useServices } from '../../store/services';
 import { KIND_LOOKS } from '../deadlines/kindLooks';
 import type { CsvPreview } from './importCsv';
 
@@ -29,6 +29,7 @@ function typeShown({ choices, items, alreadyHere }: CsvPreview): string {
 
 /** The type, and the order of day and month where the file leaves that open. */
 export function Corrections({ preview, onChange }: CorrectionProps) {
+  const { device } = useServices();
   const format = useFormat();
   const { choices, dateOrder } = preview;
 
@@ -51,9 +52,13 @@ export function Corrections({ preview, onChange }: CorrectionProps) {
   }
 
   async function chooseOrder() {
-    const order = await choose(
+    const isYearFirstLocale = dateOrderOf(device.region().locale) === 'year-first';
+    const orders = (Object.keys(ORDERS) as DateOrder[]).filter(
+      (order) => isYearFirstLocale || order !== 'year-first',
+    );
+    const selectedOrder = await choose(
       'Date order',
-      (Object.keys(ORDERS) as DateOrder[]).map((value) => ({
+      orders.map((value) => ({
         value,
         label: ORDERS[value].name,
         hint: `${ORDERS[value].example} is ${format.fullDate(EXAMPLE_DATE)}`,
@@ -61,7 +66,7 @@ export function Corrections({ preview, onChange }: CorrectionProps) {
         selected: value === dateOrder,
       })),
     );
-    if (order) onChange({ dateOrder: order });
+    if (selectedOrder) onChange({ dateOrder: selectedOrder });
   }
 
   return (

@@ -48,13 +48,17 @@ export function Outcome({ preview }: { preview: CsvPreview }) {
   const describeItem = ({ fields, category }: ReadItem) => ({
     icon: KIND_LOOKS[fields.type].icon,
     label: fields.title,
-    hint: dotted(
+    hint: [
       `${KIND_LOOKS[fields.type].deadline} ${format.fullDate(fields.deadlineDate)}`,
-      fields.amount !== null && format.money(fields.amount, fields.currency),
-      repeats(fields) && periodName(fields.renewalPeriod),
-      category,
-      fields.status !== 'active' && endingOf(fields),
-    ),
+      dotted(
+        fields.amount !== null && format.money(fields.amount, fields.currency),
+        repeats(fields) && periodName(fields.renewalPeriod),
+        category,
+        fields.status !== 'active' && endingOf(fields),
+      ),
+    ]
+      .join('\n')
+      .trim(),
   });
 
   return (
