@@ -33,3 +33,10 @@ test('Delete all data needs its word, and leaves an empty app', async ({ page, p
   await expect(shown(page, 'No deadlines yet')).toBeVisible();
   expect(await phone.pending()).toEqual([]);
 });
+
+test('a custom number of days can be added to the default reminder days', async ({ page }) => {
+  await tap(page, 'Settings', /^Default reminder days/, 'Custom reminder');
+  await named(page, 'Days before').fill('45');
+  await tap(page, 'Done');
+  await expect(named(page, 'Default reminder days, 45, 3, 1, 0')).toBeVisible();
+});

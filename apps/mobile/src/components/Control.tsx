@@ -33,9 +33,9 @@ export function Control({ label, onPress, actions, style, ...props }: Props) {
       onPress={() => void onPress()}
       style={({ pressed }) => [
         styles.target,
+        props.disabled && styles.disabled,
         style,
         pressed && styles.pressed,
-        props.disabled && styles.disabled,
       ]}
       {...props}
     />

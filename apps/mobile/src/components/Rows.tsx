@@ -29,8 +29,15 @@ interface Heading {
   /** A second line, under the label. */
   hint?: string | undefined;
   danger?: boolean | undefined;
+  disabled?: boolean | undefined;
   filled?: boolean | undefined;
   error?: string | undefined;
+}
+
+function getRowColors({ danger, disabled }: Pick<Heading, 'danger' | 'disabled'>) {
+  if (disabled) return { iconTone: 'quiet', labelInk: 'muted' } as const;
+  if (danger) return { iconTone: 'alarm', labelInk: 'alarm' } as const;
+  return { iconTone: 'calm', labelInk: 'text' } as const;
 }
 
 /** The badge and the label. What follows them drops to a second line when it doesn't fit. */
@@ -38,22 +45,23 @@ function RowContent({
   icon,
   label,
   hint,
-  danger,
   filled,
   children,
+  ...state
 }: Heading & { children?: ReactNode }) {
   const styles = useStyles();
+  const { iconTone, labelInk } = getRowColors(state);
   return (
     <>
       {typeof icon === 'string' ? (
-        <IconDisc name={icon} tone={danger ? 'alarm' : 'calm'} />
+        <IconDisc name={icon} tone={iconTone} />
       ) : (
         <View style={styles.badge}>{icon}</View>
       )}
       <View style={styles.words}>
         <View style={styles.line}>
           <View style={styles.label}>
-            <Text variant="label" ink={danger ? 'alarm' : 'text'} style={styles.shrinking}>
+            <Text variant="label" ink={labelInk} style={styles.shrinking}>
               {label}
             </Text>
             {filled && <FilledMark />}
@@ -86,11 +94,14 @@ interface RowProps extends Heading {
   onPress?: (() => unknown) | undefined;
   /** Makes it one choice of a set, with a tick in place of the chevron. */
   selected?: boolean | undefined;
-  disabled?: boolean;
+  /** Hides the chevron, for a row that runs an action instead of opening a screen or a sheet. */
+  isAction?: boolean | undefined;
 }
 
-export function Row({ value, onPress, selected, disabled = false, ...heading }: RowProps) {
+export function Row({ value, onPress, selected, isAction, ...heading }: RowProps) {
   const styles = useStyles();
+  const { danger, disabled = false } = heading;
+  const hasChevron = !!onPress && selected === undefined && !isAction && !danger && !disabled;
   const sentence = [heading.label, value, heading.hint].filter(Boolean).join(', ');
   const content = (
     <>
@@ -102,9 +113,7 @@ export function Row({ value, onPress, selected, disabled = false, ...heading }: 
         )}
       </RowContent>
       {selected && <Icon name="checkmark" ink="calm" />}
-      {onPress && selected === undefined && !heading.danger && (
-        <Icon name="chevron-forward" size={16} ink="muted" />
-      )}
+      {hasChevron && <Icon name="chevron-forward" size={16} ink="muted" />}
     </>
   );
   return (
@@ -116,7 +125,7 @@ export function Row({ value, onPress, selected, disabled = false, ...heading }: 
           aria-checked={selected}
           onPress={onPress}
           disabled={disabled}
-          style={styles.row}
+          style={[styles.row, disabled && styles.disabledRow]}
         >
           {content}
         </Control>
@@ -135,7 +144,7 @@ export function InputRow({
   filled,
   error,
   ...input
-}: Omit<Heading, 'hint' | 'danger'> & InputProps) {
+}: Omit<Heading, 'hint' | 'danger' | 'disabled'> & InputProps) {
   const styles = useStyles();
   return (
     <WithError error={error}>
@@ -194,6 +203,8 @@ const useStyles = makeStyles(({ colors, isTextLarge }) => ({
     minHeight: size.control,
     paddingVertical: space.s,
   },
+  // The hint explains why the row is disabled, so it must keep full contrast.
+  disabledRow: { opacity: 1 },
   aroundInput: { paddingTop: isTextLarge ? space.s : space.xs, paddingBottom: space.xs },
   aboveError: { paddingBottom: space.m },
   badge: { width: 32, alignItems: 'center' },

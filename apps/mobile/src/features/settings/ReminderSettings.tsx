@@ -18,13 +18,24 @@ const PERMISSION_NAMES: Record<Permission, string> = {
   unknown: 'Not asked yet',
 };
 
-function DefaultDays({ first, onDone }: { first: number[]; onDone(days: number[]): void }) {
-  const [days, setDays] = useState(first);
+interface DefaultOffsetsFormProps {
+  initialOffsets: number[];
+  onChange(offsets: number[]): unknown;
+  onClose(): void;
+}
+
+/** Reports each change at once, because the prompt for a custom offset replaces this sheet. */
+function DefaultOffsetsForm({ initialOffsets, onChange, onClose }: DefaultOffsetsFormProps) {
+  const [offsets, setOffsets] = useState(initialOffsets);
+  function changeOffsets(newOffsets: number[]) {
+    setOffsets(newOffsets);
+    onChange(newOffsets);
+  }
   return (
     <>
       <SheetText>How many days ahead new deadlines remind you. 0 is the day itself.</SheetText>
-      <ReminderDayChips days={days} onChange={setDays} />
-      <Button kind="main" label="Done" onPress={() => onDone(days)} />
+      <ReminderDayChips days={offsets} onChange={changeOffsets} />
+      <Button kind="main" label="Done" onPress={onClose} />
     </>
   );
 }
@@ -37,11 +48,14 @@ export function ReminderSettings({ preferences }: { preferences: Preferences }) 
   const save = (changes: Partial<Preferences>) =>
     attempt("Couldn't save the setting", () => savePreferences(services, changes));
 
-  async function pickDays() {
-    const defaultOffsets = await ask<number[]>('Default reminder days', (close) => (
-      <DefaultDays first={preferences.defaultOffsets} onDone={close} />
+  async function editDefaultOffsets() {
+    await ask('Default reminder days', (close) => (
+      <DefaultOffsetsForm
+        initialOffsets={preferences.defaultOffsets}
+        onChange={(defaultOffsets) => save({ defaultOffsets })}
+        onClose={close}
+      />
     ));
-    if (defaultOffsets) await save({ defaultOffsets });
   }
   async function pickTime() {
     const defaultAlertTime = await pickWhen(
@@ -70,7 +84,7 @@ export function ReminderSettings({ preferences }: { preferences: Preferences }) 
           icon="calendar-outline"
           label="Default reminder days"
           value={preferences.defaultOffsets.join(', ') || 'None'}
-          onPress={pickDays}
+          onPress={editDefaultOffsets}
         />
         <Row
           icon="time-outline"
@@ -78,7 +92,7 @@ export function ReminderSettings({ preferences }: { preferences: Preferences }) 
           value={format.time(preferences.defaultAlertTime)}
           onPress={pickTime}
         />
-        <Row icon="paper-plane-outline" label="Send a test reminder" onPress={sendTest} />
+        <Row icon="paper-plane-outline" label="Send a test reminder" isAction onPress={sendTest} />
       </RowGroup>
       {!!through && <Footnote>Reminders are set through {format.fullDate(through)}.</Footnote>}
     </Section>
