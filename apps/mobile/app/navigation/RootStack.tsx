@@ -4,6 +4,7 @@ import { useMemo, type ReactNode } from 'react';
 import { deferred } from '../../src/components/deferred';
 import { OverlayHost } from '../../src/components/overlays/OverlayHost';
 import { dropSheet } from '../../src/components/overlays/overlays';
+import { useToastLifecycle } from '../../src/components/overlays/useToastLifecycle';
 import type { Routes } from '../../src/store/routes';
 import { useTheme } from '../../src/theme/theme';
 import { DetailScreen } from '../screens/DetailScreen';
@@ -26,11 +27,21 @@ const Stack = createNativeStackNavigator<Routes>();
 
 const MODAL = { presentation: 'fullScreenModal' } as const;
 
-const withOverlays = ({ children }: { children: ReactNode }) => (
-  <OverlayHost>{children}</OverlayHost>
-);
+const ROUTES_WITHOUT_BOTTOM_BAR: (keyof Routes)[] = ['Detail', 'Money', 'MoneyItems'];
+
+function renderScreenLayout({
+  route,
+  children,
+}: {
+  route: { name: keyof Routes };
+  children: ReactNode;
+}) {
+  const hasBottomBar = !ROUTES_WITHOUT_BOTTOM_BAR.includes(route.name);
+  return <OverlayHost hasBottomBar={hasBottomBar}>{children}</OverlayHost>;
+}
 
 export function RootStack() {
+  useToastLifecycle();
   const { scheme, colors } = useTheme();
   const navigationTheme = useMemo(() => {
     const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
@@ -43,7 +54,7 @@ export function RootStack() {
       documentTitle={{ enabled: false }}
       onStateChange={dropSheet}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={withOverlays}>
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Detail" component={DetailScreen} />
         <Stack.Screen name="Editor" component={EditorScreen} options={MODAL} />

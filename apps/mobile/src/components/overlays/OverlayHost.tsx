@@ -6,21 +6,27 @@ import { ProgressView } from './ProgressView';
 import { SheetView } from './SheetView';
 import { ToastView } from './ToastView';
 
-function Overlays() {
+interface Props {
+  /** Whether the screen has a tab bar or a footer, which a toast must not cover. */
+  hasBottomBar: boolean;
+  children: ReactNode;
+}
+
+function Overlays({ hasBottomBar }: Pick<Props, 'hasBottomBar'>) {
   const { sheet, progress, toast } = useOverlays();
   return (
     <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.layer]}>
       <View style={[styles.fill, styles.layer]}>
         {sheet && <SheetView key={sheet.id} sheet={sheet} />}
         {progress && <ProgressView progress={progress} />}
-        {toast && <ToastView toast={toast} />}
+        {toast && <ToastView toast={toast} hasBottomBar={hasBottomBar} />}
       </View>
     </KeyboardAvoidingView>
   );
 }
 
 /** Wraps each screen of the stack. The focused one shows the overlays. */
-export function OverlayHost({ children }: { children: ReactNode }) {
+export function OverlayHost({ hasBottomBar, children }: Props) {
   const isFocused = useIsFocused();
   const isCovered = useOverlays(
     ({ sheet, progress }) => sheet?.isOpen === true || progress !== null,
@@ -31,7 +37,7 @@ export function OverlayHost({ children }: { children: ReactNode }) {
       <View collapsable={false} aria-hidden={isCovered} style={styles.fill}>
         {children}
       </View>
-      {isFocused && <Overlays />}
+      {isFocused && <Overlays hasBottomBar={hasBottomBar} />}
     </View>
   );
 }

@@ -3,34 +3,24 @@ import { useEffect } from 'react';
 import { Animated, useAnimatedValue, View } from 'react-native';
 import { makeStyles } from '../../theme/theme';
 import { useMotion } from '../../theme/useMotion';
-import { useAnnouncement } from '../FieldNotes';
 import { Icon } from '../Icon';
-import { useTabBarClearance } from '../Screen';
+import { useBottomGap, useTabBarClearance } from '../Screen';
 import { Text } from '../Text';
 import { Control } from '../Control';
 import { showToast, type Toast } from './overlays';
 
-const GLANCE_MS = 4000;
-const READ_AND_ACT_MS = 9000;
-
-export function ToastView({ toast }: { toast: Toast }) {
+export function ToastView({ toast, hasBottomBar }: { toast: Toast; hasBottomBar: boolean }) {
   const { message, detail, isError, action } = toast;
   const styles = useStyles();
   const move = useMotion();
   const opacity = useAnimatedValue(0);
-  const bottom = useTabBarClearance();
-  useAnnouncement(
-    [message, detail, action && `${action.label} is available`].filter(Boolean).join('. '),
-  );
+  const offsetAboveBar = useTabBarClearance();
+  const offsetAboveEdge = useBottomGap();
+  const bottom = hasBottomBar ? offsetAboveBar : offsetAboveEdge;
 
-  useEffect(() => {
-    void move(opacity, 1, 'quick');
-    const needsTime = toast.isError || toast.action || toast.detail;
-    const timer = setTimeout(() => showToast(null), needsTime ? READ_AND_ACT_MS : GLANCE_MS);
-    return () => clearTimeout(timer);
-  }, [toast, move, opacity]);
+  useEffect(() => void move(opacity, 1, 'quick'), [move, opacity]);
 
-  function act() {
+  function runAction() {
     showToast(null);
     return action?.onPress();
   }
@@ -54,7 +44,7 @@ export function ToastView({ toast }: { toast: Toast }) {
         </View>
       </View>
       {action && (
-        <Control label={action.label} onPress={act} style={styles.action}>
+        <Control label={action.label} onPress={runAction} style={styles.action}>
           <Text variant="strong" ink="inverseAction">
             {action.label}
           </Text>
