@@ -133,3 +133,17 @@ test('symbols in a title stay as they were typed', async ({ page, phone }) => {
   );
   expect((await phone.pending())[0].body).toBe(`${title} · Jun 8, 2027`);
 });
+
+test('Save scrolls to an invalid amount that large text has pushed off screen', async ({
+  page,
+  phone,
+}) => {
+  await page.setViewportSize({ width: 375, height: 667 });
+  await phone.setTextScale(1.5);
+  await startAdding(page, 'Film club');
+  await tap(page, '7 days');
+  await named(page, 'Amount').fill('12abc');
+  await named(page, 'Title').scrollIntoViewIfNeeded();
+  await tap(page, 'Save');
+  await expect(shown(page, 'Enter an amount such as 19.99.')).toBeInViewport();
+});

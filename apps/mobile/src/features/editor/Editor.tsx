@@ -27,7 +27,8 @@ export function Editor({ job, start }: { job: EditorTask; start: EditorStart }) 
   const router = useRouter();
   const { draft, update, errors, save } = useEditor(job, start.draft);
   const quickAdd = useQuickAdd(draft, update);
-  const { scrollRef, onScroll, onDetailsLayout, showFirstError } = useFormScroll();
+  const { scrollRef, recordScrollOffset, recordSectionOffset, scrollToFirstError } =
+    useFormScroll();
   const [copiesFiles, setCopiesFiles] = useState(true);
 
   const isNew = job.task !== 'edit';
@@ -37,7 +38,7 @@ export function Editor({ job, start }: { job: EditorTask; start: EditorStart }) 
   async function saveOrShowErrors() {
     Keyboard.dismiss();
     const filesOf = copiesFiles && job.task !== 'add' ? job.itemId : undefined;
-    showFirstError(await save({ filesOf, pastedText: quickAdd.textToKeep }));
+    scrollToFirstError(await save({ filesOf, pastedText: quickAdd.textToKeep }));
   }
 
   return (
@@ -51,7 +52,7 @@ export function Editor({ job, start }: { job: EditorTask; start: EditorStart }) 
           )
         }
       />
-      <ScreenBody ref={scrollRef} onScroll={onScroll} scrollEventThrottle={16}>
+      <ScreenBody ref={scrollRef} onScroll={recordScrollOffset} scrollEventThrottle={16}>
         <FilledCard quickAdd={quickAdd} />
         <TypeTiles form={form} />
         <Section title="Title" {...notesOn(form, 'title')}>
@@ -69,13 +70,15 @@ export function Editor({ job, start }: { job: EditorTask; start: EditorStart }) 
           )}
         </Section>
         {draft.type === 'renewal' && <PeriodField form={form} />}
-        <LengthField form={form} />
+        <View onLayout={(event) => recordSectionOffset('dateAndPrice', event)}>
+          <LengthField form={form} />
+        </View>
         <DateAndPrice form={form} />
         <ReminderFields form={form} />
         <KeepTextSwitch quickAdd={quickAdd} />
         {draft.type === 'trial' && <PeriodField form={form} />}
         {endsInCharge(draft.type) && <BillingRows form={form} />}
-        <View onLayout={onDetailsLayout}>
+        <View onLayout={(event) => recordSectionOffset('details', event)}>
           <DetailRows form={form} />
         </View>
         {start.filesToCopy > 0 && (

@@ -21,7 +21,7 @@ export function askCurrency(current: string, phoneCurrency: string): Promise<str
       <Prompt
         input={{
           label: 'Currency code',
-          placeholder: 'Another code, such as CHF',
+          placeholder: 'Other, such as CHF',
           autoFocus: false,
           autoCapitalize: 'characters',
           autoCorrect: false,
