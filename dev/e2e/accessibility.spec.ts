@@ -26,6 +26,7 @@ async function findControlViolations(page: Page) {
         height: element.offsetHeight,
       })),
     );
+  expect(controls).not.toEqual([]);
   return controls.filter(
     ({ label, width, height }) => !label || width < MIN_TARGET_SIZE || height < MIN_TARGET_SIZE,
   );

@@ -107,3 +107,18 @@ test('a long list mounts only what is near the screen, wherever it is scrolled t
   await tap(page, 'Deadlines');
   await expect(named(page, /^Item 0001/)).toBeInViewport();
 });
+
+test.describe('on the night before daylight saving time starts', () => {
+  test.use({ now: '2027-03-27T22:30:00Z' });
+
+  test('rows count calendar days, not 24-hour intervals', async ({ page, phone }) => {
+    await phone.seed([
+      { title: 'First', type: 'trial', deadlineDate: '2027-03-28' },
+      { title: 'Second', type: 'trial', deadlineDate: '2027-03-29' },
+      { title: 'Third', type: 'trial', deadlineDate: '2027-05-02' },
+    ]);
+    await expect(named(page, /^First, Trial, in 1 day,/)).toBeVisible();
+    await expect(named(page, /^Second, Trial, in 2 days,/)).toBeVisible();
+    await expect(named(page, /^Third, Trial, in 36 days,/)).toBeVisible();
+  });
+});

@@ -29,6 +29,7 @@ function createScenarioContext(phone: Phone, onState: StateCallback) {
     await tap(page, buttonLabel);
     await captureState(stateName, await page.getByRole('dialog').getAttribute('aria-label'));
     await tap(page, 'Close');
+    await page.locator('[role=dialog]').waitFor({ state: 'detached' });
   }
   async function scrollToEnd() {
     await page.mouse.move(6, 300);

@@ -41,6 +41,10 @@ export function createFormat({ locale, uses24HourClock, decimalSeparator }: Regi
   const usualDigits = moneyFormat({});
   // Yen are written whole, but an amount that has a fraction must not be rounded away.
   const twoDigits = moneyFormat({ minimumFractionDigits: 2, maximumFractionDigits: 2 });
+  const getWholeMoneyFormatter = moneyFormat({
+    minimumFractionDigits: 0,
+    maximumFractionDigits: 0,
+  });
 
   return {
     /** "Jan 8, 2027". */
@@ -58,6 +62,9 @@ export function createFormat({ locale, uses24HourClock, decimalSeparator }: Regi
     time: (time: ClockTime) => clock(`2020-01-01T${time}:00Z`),
     money: (amount: number, currency: string) =>
       (Number.isInteger(amount) ? usualDigits : twoDigits)(currency).format(amount),
+    /** "$214". */
+    wholeMoney: (amount: number, currency: string) =>
+      getWholeMoneyFormatter(currency).format(amount),
     /** "12.4 MB", in powers of ten as iOS counts. */
     bytes(count: number): string {
       if (count < 1000) return count === 1 ? '1 byte' : `${count} bytes`;

@@ -55,8 +55,12 @@ export function TopBar({
   const navigation = useNavigation();
   return (
     <View style={styles.bar}>
-      <View style={[styles.side, !left && styles.back]}>
-        {left ?? <IconButton icon="chevron-back" label="Back" onPress={navigation.goBack} />}
+      <View style={styles.side}>
+        {left ?? (
+          <View style={styles.back}>
+            <IconButton icon="chevron-back" label="Back" onPress={navigation.goBack} />
+          </View>
+        )}
       </View>
       {!!title && (
         <Text variant="strong" accessibilityRole="header" numberOfLines={1} style={styles.barTitle}>
@@ -86,7 +90,7 @@ export function ScreenFooter({ children }: { children: ReactNode }) {
   return <View style={[useStyles().footer, { paddingBottom: useBottomGap() }]}>{children}</View>;
 }
 
-const useStyles = makeStyles(({ colors }) => ({
+const useStyles = makeStyles(({ colors, textScale }) => ({
   screen: { flex: 1, backgroundColor: colors.ground },
   titleRow: {
     flexDirection: 'row',
@@ -104,8 +108,15 @@ const useStyles = makeStyles(({ colors }) => ({
     minHeight: size.control,
     paddingHorizontal: space.l,
   },
-  side: { flexDirection: 'row', alignItems: 'center', gap: space.xs, flexGrow: 1, minWidth: 72 },
-  back: { marginLeft: -space.m, minWidth: 72 + space.m },
+  // Both sides have the same width, which centers the title.
+  side: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    minWidth: 64 * textScale,
+  },
+  back: { marginLeft: -space.m },
   right: { justifyContent: 'flex-end' },
   // As in the system's own bars, the title keeps its size and leaves the room to the buttons.
   barTitle: { ...textStyles.strong, flexShrink: 1 },

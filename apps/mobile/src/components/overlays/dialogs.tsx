@@ -1,3 +1,4 @@
+import { Refusal } from '@betimes/shared/refusal';
 import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import type { DatePickerProps } from '../../device/views';
@@ -57,6 +58,7 @@ export interface Choice<Value> {
   hint?: string;
   danger?: boolean;
   selected?: boolean;
+  isAction?: boolean;
 }
 
 export function choose<Value>(title: string, choices: Choice<Value>[]): Promise<Value | undefined> {
@@ -75,13 +77,25 @@ export type MenuAction = Omit<Choice<never>, 'value'> & Action;
 export async function showMenu(title: string, actions: MenuAction[]): Promise<void> {
   const chosen = await choose(
     title,
-    actions.map((action) => ({ ...action, value: action })),
+    actions.map((action) => ({ ...action, value: action, isAction: true })),
   );
   await chosen?.onPress();
 }
 
 /** What a prompt makes of its text: a value, or the words to show beside the field. */
 export type Checked<Value> = { value: Value } | { error: string };
+
+/** Converts a save into a prompt result. An error other than a Refusal shows `fallbackMessage`. */
+export async function toPromptResult<Value>(
+  save: Promise<Value>,
+  fallbackMessage: string,
+): Promise<Checked<Value>> {
+  try {
+    return { value: await save };
+  } catch (error) {
+    return { error: error instanceof Refusal ? error.message : fallbackMessage };
+  }
+}
 
 interface PromptProps<Value> {
   input: InputProps;

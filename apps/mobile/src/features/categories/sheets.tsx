@@ -1,10 +1,9 @@
-import { Refusal } from '@betimes/shared/refusal';
 import type { Category } from '@betimes/shared/schemas/category';
 import { counted } from '@betimes/shared/words';
 import { useState } from 'react';
 import { Dot } from '../../components/Icon';
 import { attempt } from '../../components/overlays/attempt';
-import { ask, choose, confirm, Prompt } from '../../components/overlays/dialogs';
+import { ask, choose, confirm, Prompt, toPromptResult } from '../../components/overlays/dialogs';
 import { nextCategoryColor, type CountedCategory } from '../../db/categories';
 import { useServices, type Services } from '../../store/services';
 import { deleteCategory, saveCategory } from './changes';
@@ -18,19 +17,17 @@ interface FormProps {
 function CategoryForm({ first, onDone }: FormProps) {
   const services = useServices();
   const [color, setColor] = useState(first.color);
-  const save = (name: string) =>
-    saveCategory(services, { name, color }, first.id).then(
-      (value) => ({ value }),
-      (error: unknown) => ({
-        error: error instanceof Refusal ? error.message : "Couldn't save the category. Try again.",
-      }),
+  const submitName = (name: string) =>
+    toPromptResult(
+      saveCategory(services, { name, color }, first.id),
+      "Couldn't save the category. Try again.",
     );
   return (
     <Prompt
       input={{ label: 'Name', placeholder: 'Name, such as Streaming' }}
       initial={first.name}
       submitLabel={first.id ? 'Save' : 'Add'}
-      check={save}
+      check={submitName}
       onDone={onDone}
     >
       <ColorChoice color={color} onChange={setColor} />

@@ -13,6 +13,9 @@ import { useFormat, useToday } from '../../store/services';
 import { endingOf, stakeOf, urgencyOf } from '../deadlines/describe';
 import { KIND_LOOKS } from '../deadlines/kindLooks';
 
+/** A longer title uses a smaller font, so that the actions below it stay visible. */
+const LONG_TITLE_LENGTH = 40;
+
 /** How much of the time has gone: of the current period for a renewal, else since the start. */
 function timeUsed(item: Item, today: IsoDate): number | null {
   const from = repeats(item) ? deadlineAfter(item, -1) : item.startDate;
@@ -46,7 +49,11 @@ export function DeadlineCard({ item }: { item: Item }) {
           )}
         </Text>
       </View>
-      <Text variant="title" accessibilityRole="header" selectable>
+      <Text
+        variant={item.title.length > LONG_TITLE_LENGTH ? 'heading' : 'title'}
+        accessibilityRole="header"
+        selectable
+      >
         {item.title}
       </Text>
       {!!money && <Text>{money}</Text>}
@@ -62,7 +69,8 @@ export function DeadlineCard({ item }: { item: Item }) {
           </Text>
         )}
         <Text variant="small" ink="muted">
-          {look.deadline} <Text variant="smallStrong">{format.day(item.deadlineDate, today)}</Text>
+          {isActive ? look.deadline : 'Deadline'}{' '}
+          <Text variant="smallStrong">{format.day(item.deadlineDate, today)}</Text>
         </Text>
       </View>
     </LeadCard>

@@ -4,7 +4,7 @@ import { hostOf } from '@betimes/shared/link';
 import type { Occurrence } from '@betimes/shared/reminders/occurrences';
 import { planReminders } from '@betimes/shared/reminders/plan';
 import type { Item } from '@betimes/shared/schemas/item';
-import { capitalised, counted, listed, periodName } from '@betimes/shared/words';
+import { capitalised, counted, periodName } from '@betimes/shared/words';
 import { Row, RowGroup } from '../../components/Rows';
 import { useFormat, useLive } from '../../store/services';
 import { alertName } from '../deadlines/describe';
@@ -66,7 +66,7 @@ export function Facts({ item, snooze, categoryName }: Props) {
         <Row
           icon="alarm-outline"
           label="Days before"
-          value={`${listed(item.reminderOffsets.map(String))}, at ${format.time(item.alertTime)}`}
+          value={`${item.reminderOffsets.join(', ')} at ${format.time(item.alertTime)}`}
         />
       )}
       {!!item.merchant && <Row icon="storefront-outline" label="Merchant" value={item.merchant} />}

@@ -13,8 +13,8 @@ import { shareNote } from './words';
 
 export const amountRowHeight = (textScale: number) => Math.round(18 + 42 * textScale);
 
-/** What fits on a row's line at the usual text size. An amount may take half of it from a title. */
-const CHARACTERS_A_LINE = 26;
+/** Half the characters that fit on a line at the default text size. The title needs the rest. */
+const MAX_INLINE_AMOUNT_LENGTH = 13;
 
 interface Props {
   icon: IconName;
@@ -27,9 +27,9 @@ interface Props {
 /** A row of fixed height whose amount is never cut short: a long one takes the note's line. */
 export function AmountRow({ icon, title, note, amount, onPress }: Props) {
   const styles = useStyles();
-  const { textScale } = useTheme();
-  // With large text, a second line that no note needs is better spent on the amount.
-  const isBeside = amount.length * textScale <= CHARACTERS_A_LINE / 2 && (!!note || textScale <= 1);
+  const { isTextLarge } = useTheme();
+  const isAmountInline =
+    amount === '' || (!isTextLarge && amount.length <= MAX_INLINE_AMOUNT_LENGTH);
   return (
     <Control
       label={[title, amount, note].filter(Boolean).join(', ')}
@@ -42,10 +42,10 @@ export function AmountRow({ icon, title, note, amount, onPress }: Props) {
           <Text variant="label" numberOfLines={1} style={styles.wide}>
             {title}
           </Text>
-          {isBeside && <Text variant="strong">{amount}</Text>}
+          {isAmountInline && <Text variant="strong">{amount}</Text>}
         </View>
-        {!isBeside && <Text variant="smallStrong">{amount}</Text>}
-        {isBeside && !!note && (
+        {!isAmountInline && <Text variant="smallStrong">{amount}</Text>}
+        {isAmountInline && !!note && (
           <Text variant="small" ink="muted" numberOfLines={1}>
             {note}
           </Text>

@@ -1,5 +1,4 @@
 import { fromCents } from '@betimes/shared/money';
-import { remembered } from '@betimes/shared/remembered';
 import { listed } from '@betimes/shared/words';
 import { radius, space } from '@betimes/theme';
 import { View } from 'react-native';
@@ -8,25 +7,16 @@ import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { readSavings } from '../../db/savings';
 import { useRouter } from '../../store/routes';
-import { useLive } from '../../store/services';
+import { useFormat, useLive } from '../../store/services';
 import { useQuery } from '../../store/useQuery';
 import { makeStyles } from '../../theme/theme';
 import { savedByCurrency } from './currencies';
 import { useCents } from './useCents';
 
-const wholeFormat = remembered(
-  (locale: string, currency: string) =>
-    new Intl.NumberFormat(locale, {
-      style: 'currency',
-      currency,
-      minimumFractionDigits: 0,
-      maximumFractionDigits: 0,
-    }),
-);
-
 export function MoneyPill() {
   const styles = useStyles();
   const router = useRouter();
+  const format = useFormat();
   const money = useCents();
   const region = useLive((state) => state.region);
   const savings = useQuery(readSavings);
@@ -35,7 +25,7 @@ export function MoneyPill() {
   // Rounded down, so that it never claims more than was saved.
   const sums = savedByCurrency(savings, region.currency).map(({ cents, currency }) => {
     const whole = Math.floor(fromCents(cents));
-    return whole > 0 ? wholeFormat(region.locale, currency).format(whole) : money(cents, currency);
+    return whole > 0 ? format.wholeMoney(whole, currency) : money(cents, currency);
   });
   const [first, another] = sums;
 

@@ -1,9 +1,8 @@
-import { Refusal } from '@betimes/shared/refusal';
 import { Button } from '../../components/Button';
 import type { Action } from '../../components/Control';
 import type { IconName } from '../../components/Icon';
 import { attempt } from '../../components/overlays/attempt';
-import { ask, confirm, prompt, SheetText } from '../../components/overlays/dialogs';
+import { ask, confirm, prompt, SheetText, toPromptResult } from '../../components/overlays/dialogs';
 import { showToast } from '../../components/overlays/overlays';
 import { isFault } from '../../device/errors';
 import type { Services } from '../../store/services';
@@ -14,18 +13,13 @@ import { shareAttachment } from './share';
 const share = (services: Services, { id }: ProofFile) =>
   attempt("Couldn't share this file", () => shareAttachment(services, id));
 
-const rename = (services: Services, { id, fileName }: ProofFile) =>
+const promptForFileName = (services: Services, { id, fileName }: ProofFile) =>
   prompt('Rename file', {
     input: { label: 'File name', selectTextOnFocus: true, returnKeyType: 'done' },
     initial: fileName,
     submitLabel: 'Save',
-    check: (typed) =>
-      renameAttachment(services, id, typed).then(
-        () => ({ value: typed }),
-        (error: unknown) => ({
-          error: error instanceof Refusal ? error.message : "Couldn't save the name. Try again.",
-        }),
-      ),
+    check: (newName) =>
+      toPromptResult(renameAttachment(services, id, newName), "Couldn't save the name. Try again."),
   });
 
 const remove = (services: Services, { id }: ProofFile, message: string) =>
@@ -68,7 +62,11 @@ export const fileActions = (services: Services, file: ProofFile) =>
       onPress: () => quickLook(services, file),
     },
     share: { label: 'Share file', icon: 'share-outline', onPress: () => share(services, file) },
-    rename: { label: 'Rename', icon: 'create-outline', onPress: () => rename(services, file) },
+    rename: {
+      label: 'Rename',
+      icon: 'create-outline',
+      onPress: () => promptForFileName(services, file),
+    },
     delete: {
       label: 'Delete',
       icon: 'trash-outline',

@@ -1,9 +1,9 @@
 import { radius, space } from '@betimes/theme';
 import { makeStyles } from '../../theme/theme';
 
-export const useTileStyles = makeStyles(({ colors, textScale }) => ({
+export const useTileStyles = makeStyles(({ colors, textScale, isTextLarge }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
-  cell: { width: '33.33%', padding: space.xs },
+  cell: { width: isTextLarge ? '50%' : '33.33%', padding: space.xs },
   wholeRow: { width: '100%' },
   tile: {
     flexGrow: 1,
