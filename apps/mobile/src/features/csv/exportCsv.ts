@@ -28,8 +28,9 @@ export const exportCsv = (services: Services): Promise<number | null> =>
       services.inTurn(() => writeCsv(services, path, report)),
     );
     if ((await services.device.sharing.share(path)) === 'dismissed') return null;
-    await services.change(() =>
-      services.db.commit([putSettings({ lastExportAt: timestamp(services) })]),
-    );
+    await services
+      .change(() => services.db.commit([putSettings({ lastExportAt: timestamp(services) })]))
+      // The file has been shared, so a failure to record `lastExportAt` doesn't fail the export.
+      .catch(() => undefined);
     return count;
   });
