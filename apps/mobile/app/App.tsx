@@ -25,10 +25,8 @@ interface Props {
 function Running({ device, onReady }: Omit<Props, 'textScale'>) {
   const [{ services, error }, setOutcome] = useState<{ services?: Services; error?: unknown }>({});
   useEffect(() => {
-    launch(device).then(
-      (launched) => setOutcome({ services: launched }),
-      (reason: unknown) => setOutcome({ error: reason }),
-    );
+    const showError = (reason: unknown) => setOutcome({ error: reason });
+    launch(device, showError).then((launched) => setOutcome({ services: launched }), showError);
   }, [device]);
   const onFirstList = useCallback(() => {
     if (!services) return;

@@ -1,18 +1,18 @@
 import { Button } from '../../src/components/Button';
 import { MessageCard } from '../../src/components/Cards';
 import { Screen, ScreenBody, ScreenTitle } from '../../src/components/Screen';
-import { databaseTrouble } from '../../src/db/open';
+import { classifyDatabaseError } from '../../src/db/errors';
 
 const MESSAGES = {
-  newer: {
+  'newer-version': {
     icon: 'arrow-up-circle-outline',
     title: 'Update Betimes to open your data',
     body: 'It was saved by a newer version. Nothing has been changed, and the reminders already set will still come.',
   },
-  damaged: {
+  corrupt: {
     icon: 'warning-outline',
     title: "Your data can't be opened",
-    body: "Its file is damaged. Betimes has left it and your proof files as they are. Don't delete the app: restoring this iPhone from its backup can bring your data back.",
+    body: 'Its file is damaged or missing. Betimes has changed nothing and kept your proof files. Restoring this iPhone from its backup can bring your data back. Reinstall the app only if you have a Betimes backup to restore.',
   },
   other: {
     icon: 'alert-circle-outline',
@@ -22,15 +22,15 @@ const MESSAGES = {
 } as const;
 
 export function ErrorScreen({ error, onRestart }: { error: unknown; onRestart(): void }) {
-  const trouble = databaseTrouble(error);
+  const errorKind = classifyDatabaseError(error);
   return (
     <Screen>
       <ScreenBody>
         <ScreenTitle title="Betimes" />
-        <MessageCard tone="soon" {...MESSAGES[trouble ?? 'other']}>
+        <MessageCard tone="soon" {...MESSAGES[errorKind ?? 'other']}>
           <Button
             kind="main"
-            label={trouble ? 'Try again' : 'Back to Deadlines'}
+            label={errorKind ? 'Try again' : 'Back to Deadlines'}
             onPress={onRestart}
           />
         </MessageCard>

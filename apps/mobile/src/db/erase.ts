@@ -11,5 +11,5 @@ export const eraseRecords = (db: Database): Promise<void> =>
     putSettings({ ...FIRST_PREFERENCES, lastExportAt: null, lastBackupAt: null }),
   ]);
 
-/** Writes the file anew from the rows that are left, so that nothing deleted stays in it. */
-export const compact = (db: Database): Promise<unknown> => db.query('VACUUM');
+/** Shrinks the file. `secure_delete` has already overwritten the deleted rows. */
+export const compactDatabase = (db: Database): Promise<unknown> => db.query('VACUUM');

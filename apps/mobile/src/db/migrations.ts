@@ -82,9 +82,10 @@ export const MIGRATIONS: string[][] = [
       defaultAlertTime TEXT NOT NULL,
       lastExportAt TEXT,
       lastBackupAt TEXT,
-      notificationPermission TEXT NOT NULL
+      notificationPermission TEXT NOT NULL,
+      lastCommitId TEXT
     )`,
-    `INSERT INTO settings VALUES (1, '[3,1,0]', '09:00', NULL, NULL, 'unknown')`,
+    `INSERT INTO settings VALUES (1, '[3,1,0]', '09:00', NULL, NULL, 'unknown', NULL)`,
 
     // A record of what the phone holds. A row outlives its item until the notification is gone.
     `CREATE TABLE scheduled_reminders (

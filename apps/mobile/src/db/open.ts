@@ -1,44 +1,51 @@
 import type { Database } from '../device/database';
 import type { Device } from '../device/device';
+import { UnusableDatabaseError } from './errors';
+import { assertIntegrity } from './guard';
 import { MIGRATIONS } from './migrations';
 import { readSettings } from './settings';
+import { queryOne } from './sql';
 
-const FROM_NEWER_VERSION = 'The database comes from a newer version of Betimes.';
+/** Resolves whether the phone holds files that only an existing database can have stored. */
+type HasStoredFiles = () => Promise<boolean>;
 
-/** What an error says about the database file, if anything. SQLite's text is all that the phone gives. */
-export function databaseTrouble(error: unknown): 'newer' | 'damaged' | null {
-  const text = String(error);
-  if (text.includes(FROM_NEWER_VERSION)) return 'newer';
-  return /disk image is malformed|malformed database|not a database|no such table/i.test(text)
-    ? 'damaged'
-    : null;
-}
+async function migrateSchema(db: Database, hasStoredFiles: HasStoredFiles): Promise<void> {
+  const latestVersion = MIGRATIONS.length;
+  const { user_version: version } = await queryOne<{ user_version: number }>(
+    db,
+    'PRAGMA user_version',
+  );
+  if (version === latestVersion) return;
+  if (version > latestVersion) {
+    const message = `user_version is ${version}, expected at most ${latestVersion}.`;
+    throw new UnusableDatabaseError('newer-version', message);
+  }
 
-/** Reads the whole file, so it is kept for the moments before something can't be taken back. */
-export async function assertIntact(db: Database): Promise<void> {
-  const [result] = await db.query<{ quick_check: string }>('PRAGMA quick_check(1)');
-  if (result?.quick_check !== 'ok') throw new Error('The database disk image is malformed.');
-}
-
-async function migrate(db: Database): Promise<void> {
-  const [row] = await db.query<{ user_version: number }>('PRAGMA user_version');
-  const version = row?.user_version ?? 0;
-  if (version > MIGRATIONS.length) throw new Error(FROM_NEWER_VERSION);
-  if (version === MIGRATIONS.length) return;
-  await assertIntact(db);
-  const steps = [...MIGRATIONS.slice(version).flat(), `PRAGMA user_version = ${MIGRATIONS.length}`];
+  if (version > 0) {
+    await assertIntegrity(db);
+  } else if (await hasStoredFiles()) {
+    // SQLite opens a missing or 0-byte file as a new database, in which every file is an orphan.
+    throw new UnusableDatabaseError(
+      'corrupt',
+      `user_version is ${version}, but proof files exist.`,
+    );
+  }
+  const steps = [...MIGRATIONS.slice(version).flat(), `PRAGMA user_version = ${latestVersion}`];
   await db.commit(steps.map((sql) => ({ sql })));
 }
 
-/** Opens the database at the current version. One that can't be used is left exactly as it is. */
-export async function openDatabase(device: Device): Promise<Database> {
+/** Opens the database and migrates it to the latest version. An unusable file is not modified. */
+export async function openDatabase(
+  device: Device,
+  hasStoredFiles: HasStoredFiles,
+): Promise<Database> {
   const db = await device.openDatabase();
   try {
-    await migrate(db);
+    // Overwrites deleted text with zeros, including text that a migration deletes.
+    await db.query('PRAGMA secure_delete = ON');
+    await migrateSchema(db, hasStoredFiles);
     await Promise.all([
       db.query('PRAGMA foreign_keys = ON'),
-      // Deleted text is overwritten, not left in free pages.
-      db.query('PRAGMA secure_delete = ON'),
       // In KiB: room for the list's index at 10,000 items, which a search reads whole.
       db.query('PRAGMA cache_size = -16000'),
       readSettings(db),

@@ -1,13 +1,13 @@
 import { createContext, useContext } from 'react';
 import { useStore, type StoreApi } from 'zustand';
-import type { Database } from '../device/database';
+import type { GuardedDatabase } from '../db/guard';
 import type { Device } from '../device/device';
 import type { LiveState } from './live';
 
 /** The running app, as every feature sees it. `launch` makes one. */
 export interface Services {
   device: Device;
-  db: Database;
+  db: GuardedDatabase;
   live: StoreApi<LiveState>;
   /** Runs work after all that was queued before it. The work must not queue more and wait for it. */
   inTurn<Result>(work: () => Promise<Result>): Promise<Result>;

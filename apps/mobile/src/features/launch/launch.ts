@@ -1,3 +1,4 @@
+import { guardDatabase } from '../../db/guard';
 import { openDatabase } from '../../db/open';
 import { newId } from '../../db/sql';
 import type { Device } from '../../device/device';
@@ -5,12 +6,19 @@ import { createTurns } from '../../device/turns';
 import { createLiveState, rereadPhone } from '../../store/live';
 import type { Services } from '../../store/services';
 import { createReminderSync } from '../reminders/sync';
-import { workRoot } from '../storage/paths';
+import { listProofPaths, workRoot } from '../storage/paths';
 import { sweep } from '../storage/sweep';
 
-/** Opens the database and nothing more, so that the first list waits for nothing else. */
-export async function launch(device: Device): Promise<Services> {
-  const db = await openDatabase(device);
+/**
+ * Opens the database and nothing more, so that the first list waits for nothing else.
+ * `onCorruption` is called if any later call finds the database corrupt.
+ */
+export async function launch(
+  device: Device,
+  onCorruption?: (error: unknown) => void,
+): Promise<Services> {
+  const hasProofFiles = async () => (await listProofPaths(device.files)).length > 0;
+  const db = guardDatabase(await openDatabase(device, hasProofFiles), onCorruption);
   const live = createLiveState(device);
   const reminders = createReminderSync({ device, db, live });
   const inTurn = createTurns();
@@ -39,6 +47,7 @@ export function resume(services: Services): Promise<void> {
 
 /** The part of a launch that can wait until the first list is shown. */
 export async function finishLaunch(services: Services): Promise<void> {
-  // Leftovers harm nothing, and the next launch tries again.
-  await Promise.all([resume(services), sweep(services).catch(() => undefined)]);
+  // The check is queued first, so no reminder is cancelled because of a corrupt page. It reports
+  // through `onCorruption`, and a failed sweep is retried at the next launch.
+  await Promise.allSettled([services.db.verifyIntegrity(), resume(services), sweep(services)]);
 }

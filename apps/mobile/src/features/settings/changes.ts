@@ -1,5 +1,5 @@
 import type { Preferences } from '@betimes/shared/schemas/settings';
-import { compact, eraseRecords } from '../../db/erase';
+import { compactDatabase, eraseRecords } from '../../db/erase';
 import { putSettings } from '../../db/settings';
 import type { Services } from '../../store/services';
 import { absolutePath, PROOF_FOLDER } from '../storage/paths';
@@ -23,7 +23,8 @@ export const deleteAllData = (services: Services): Promise<void> =>
       reminders.settled().then(() => scheduler.cancelAll()),
       files.remove(absolutePath(files, PROOF_FOLDER)),
       temporaryCopies(files).then((paths) => Promise.all(paths.map((path) => files.remove(path)))),
-      compact(db),
+      // VACUUM needs free space, and its failure leaves none of the owner's data behind.
+      compactDatabase(db).catch(() => undefined),
     ]);
     for (const result of results) if (result.status === 'rejected') throw result.reason;
   });

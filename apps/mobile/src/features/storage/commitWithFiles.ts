@@ -1,6 +1,6 @@
 import { extensionOf } from '@betimes/shared/fileNames';
 import type { Attachment } from '@betimes/shared/schemas/attachment';
-import { putAttachment } from '../../db/attachments';
+import { putAttachment, unclaimedPaths } from '../../db/attachments';
 import { newId } from '../../db/sql';
 import type { Statement } from '../../device/database';
 import type { OnProgress } from '../../device/files';
@@ -25,21 +25,25 @@ export async function commitWithFiles(
   onProgress?: OnProgress,
 ): Promise<void> {
   const rows: Statement[] = [];
-  const placed: string[] = [];
+  const storedPaths: string[] = [];
   try {
     if (incoming.length > 0) await files.makeFolder(absolutePath(files, PROOF_FOLDER));
     for (const { path, transfer, attachment } of incoming) {
       const extension = extensionOf(path);
       const localPath = `${PROOF_FOLDER}/${newId()}${extension && `.${extension}`}`;
-      const target = absolutePath(files, localPath);
-      placed.push(target);
-      await files[transfer](path, target);
+      storedPaths.push(localPath);
+      await files[transfer](path, absolutePath(files, localPath));
       rows.push(putAttachment({ ...attachment, localPath }));
       onProgress?.(rows.length / incoming.length);
     }
     await db.commit(statements.concat(rows));
   } catch (error) {
-    await discard(files, placed);
+    // If the database can't be read, the rows may have been committed, so the files stay.
+    const orphanedPaths = await unclaimedPaths(db, storedPaths).catch(() => []);
+    await discard(
+      files,
+      orphanedPaths.map((localPath) => absolutePath(files, localPath)),
+    );
     throw error;
   }
 }

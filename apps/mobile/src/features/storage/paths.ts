@@ -6,6 +6,12 @@ export const PROOF_FOLDER = 'proof';
 export const absolutePath = (files: Files, localPath: string): string =>
   `${files.documents}/${localPath}`;
 
+/** Returns the `localPath` of every file in the proof directory. */
+export async function listProofPaths(files: Files): Promise<string[]> {
+  const entries = await files.list(absolutePath(files, PROOF_FOLDER));
+  return entries.map(({ name }) => `${PROOF_FOLDER}/${name}`);
+}
+
 /** Holds one folder of working files for each launch. */
 export const workRoot = (files: Files): string => `${files.caches}/work`;
 

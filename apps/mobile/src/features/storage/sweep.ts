@@ -1,21 +1,16 @@
 import { unclaimedPaths } from '../../db/attachments';
-import { assertIntact } from '../../db/open';
 import type { Files } from '../../device/files';
 import type { Services } from '../../store/services';
-import { absolutePath, discard, PROOF_FOLDER, workRoot } from './paths';
+import { absolutePath, discard, listProofPaths, workRoot } from './paths';
 
 const pathsIn = async (files: Files, folder: string) =>
   (await files.list(folder)).map(({ name }) => `${folder}/${name}`);
 
-async function proofWithoutRows({ db, device: { files } }: Services): Promise<string[]> {
-  const stored = await files.list(absolutePath(files, PROOF_FOLDER));
-  const unclaimed = await unclaimedPaths(
-    db,
-    stored.map(({ name }) => `${PROOF_FOLDER}/${name}`),
-  );
-  // A damaged database could have lost the row of a file that the owner still wants.
-  if (unclaimed.length > 0) await assertIntact(db);
-  return unclaimed.map((localPath) => absolutePath(files, localPath));
+async function findOrphanedProofFiles({ db, device: { files } }: Services): Promise<string[]> {
+  // A corrupt database can omit the row of a file that is still attached.
+  await db.verifyIntegrity();
+  const orphanedPaths = await unclaimedPaths(db, await listProofPaths(files));
+  return orphanedPaths.map((localPath) => absolutePath(files, localPath));
 }
 
 /** What the pickers, the scanner, iOS's Inbox and the app's own work have left lying about. */
@@ -34,7 +29,7 @@ export async function temporaryCopies(files: Files): Promise<string[]> {
 export const sweep = (services: Services): Promise<void> =>
   services.inTurn(async () => {
     const { files, openedFiles } = services.device;
-    const leftovers = (await temporaryCopies(files)).concat(await proofWithoutRows(services));
+    const leftovers = (await temporaryCopies(files)).concat(await findOrphanedProofFiles(services));
     // Asked last, so that a file that arrived during the listing is spared too.
     const inUse = [services.workFolder, ...(await openedFiles.received())];
     const holdsOneInUse = (path: string) => inUse.some((used) => `${used}/`.startsWith(`${path}/`));
