@@ -1,4 +1,4 @@
-import { named, pick, shown, startAdding, tap } from './support/screens';
+import { drag, named, pick, shown, startAdding, tap } from './support/screens';
 import { expect, test } from './support/test';
 
 test('new items take the default reminder days and time', async ({ page, phone }) => {
@@ -39,4 +39,10 @@ test('a custom number of days can be added to the default reminder days', async 
   await named(page, 'Days before').fill('45');
   await tap(page, 'Done');
   await expect(named(page, 'Default reminder days, 45, 3, 1, 0')).toBeVisible();
+});
+
+test('dragging a sheet down by its title dismisses it', async ({ page }) => {
+  await tap(page, 'Settings', 'Privacy');
+  await drag(page.getByRole('dialog').getByRole('heading'), { y: 150 });
+  await expect(page.getByRole('dialog')).toBeHidden();
 });

@@ -1,6 +1,7 @@
 import { radius, space } from '@betimes/theme';
 import { useEffect } from 'react';
 import { Animated, Pressable, ScrollView, StyleSheet, useAnimatedValue, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../../theme/theme';
 import { useMotion } from '../../theme/useMotion';
@@ -10,12 +11,16 @@ import { useBottomGap } from '../Screen';
 import { Text } from '../Text';
 import { useOverlays, type Sheet } from './overlays';
 
-const SLIDE = 80;
+const SLIDE_DISTANCE = 80;
+/** A downward drag dismisses the sheet if it exceeds either threshold (points, points per second). */
+const DISMISS_DISTANCE = 80;
+const DISMISS_VELOCITY = 800;
 
 export function SheetView({ sheet: { id, title, content, isOpen, dismiss } }: { sheet: Sheet }) {
   const styles = useStyles();
   const move = useMotion();
   const presence = useAnimatedValue(0);
+  const dragOffset = useAnimatedValue(0);
   const topGap = useSafeAreaInsets().top + space.xl;
   const bottomGap = useBottomGap() + space.s;
   useAnnouncement(title);
@@ -27,7 +32,20 @@ export function SheetView({ sheet: { id, title, content, isOpen, dismiss } }: { 
     );
   }, [id, isOpen, move, presence]);
 
-  const translateY = presence.interpolate({ inputRange: [0, 1], outputRange: [SLIDE, 0] });
+  const dragGesture = usePanGesture({
+    activeOffsetY: 8,
+    onUpdate: ({ translationY }) => dragOffset.setValue(Math.max(0, translationY)),
+    onDeactivate({ translationY, velocityY }) {
+      if (translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY) dismiss();
+      else void move(dragOffset, 0, 'quick');
+    },
+  });
+
+  const slideOffset = presence.interpolate({
+    inputRange: [0, 1],
+    outputRange: [SLIDE_DISTANCE, 0],
+  });
+  const transform = [{ translateY: slideOffset }, { translateY: dragOffset }];
   return (
     <Animated.View
       aria-hidden={!isOpen}
@@ -45,14 +63,22 @@ export function SheetView({ sheet: { id, title, content, isOpen, dismiss } }: { 
         aria-modal
         aria-label={title}
         onAccessibilityEscape={dismiss}
-        style={[styles.sheet, { transform: [{ translateY }] }]}
+        style={[styles.sheet, { transform }]}
       >
-        <View style={styles.titleRow}>
-          <Text variant="heading" accessibilityRole="header" numberOfLines={3} style={styles.title}>
-            {title}
-          </Text>
-          <IconButton icon="close" label="Close" ink="muted" onPress={dismiss} />
-        </View>
+        <GestureDetector gesture={dragGesture}>
+          <View style={styles.titleRow}>
+            <View style={styles.grabber} />
+            <Text
+              variant="heading"
+              accessibilityRole="header"
+              numberOfLines={3}
+              style={styles.title}
+            >
+              {title}
+            </Text>
+            <IconButton icon="close" label="Close" ink="muted" onPress={dismiss} />
+          </View>
+        </GestureDetector>
         <ScrollView
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
@@ -81,6 +107,16 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingBottom: space.s,
     paddingLeft: space.l + space.xs,
     paddingRight: space.m,
+  },
+  grabber: {
+    position: 'absolute',
+    top: 6,
+    left: '50%',
+    width: 36,
+    height: 5,
+    marginLeft: -18,
+    borderRadius: radius.pill,
+    backgroundColor: colors.quiet.fill,
   },
   title: { flex: 1 },
   content: { gap: space.m, paddingHorizontal: space.l },
