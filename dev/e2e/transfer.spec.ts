@@ -210,6 +210,7 @@ test.describe('backups', () => {
     await tap(page, 'Back', 'Settings');
     await pick(page, /^Default alert time/, '18:30');
     const expectedReminders = await phone.pending();
+    const expectedFileCount = (await listContainerFiles(phone)).length;
     const backup = await downloadBackup(phone);
 
     await tap(page, 'Delete all data');
@@ -220,7 +221,7 @@ test.describe('backups', () => {
     await tap(page, 'Restore');
     await expect(shown(page, 'Backup restored')).toBeVisible();
 
-    await expectFileCount(phone, 2);
+    await expectFileCount(phone, expectedFileCount);
     expect(await parseBackup(await downloadBackup(phone))).toEqual(await parseBackup(backup));
     expect(new Set(await phone.pending())).toEqual(new Set(expectedReminders));
   });

@@ -1,5 +1,6 @@
 import { addDays, addMonths, type IsoDate } from '@betimes/shared/calendar';
 import { wallTimeAt } from '@betimes/shared/zone';
+import { attachSampleReceipt } from './sampleReceipt';
 import { seed, type SeedItem } from './seed';
 import { clock } from './stand-ins/clock';
 
@@ -152,4 +153,9 @@ function sampleItems(today: IsoDate): SeedItem[] {
   ];
 }
 
-export const loadSampleData = () => seed(sampleItems(wallTimeAt(clock.now(), clock.zone()).date));
+export async function loadSampleData(): Promise<void> {
+  const items = sampleItems(wallTimeAt(clock.now(), clock.zone()).date);
+  await seed(items);
+  const purchases = items.filter(({ type }) => type === 'return' || type === 'warranty');
+  for (const purchase of purchases) await attachSampleReceipt(purchase);
+}

@@ -1,21 +1,37 @@
-import { readFileSync } from 'node:fs';
-import { test } from '@playwright/test';
+import { test } from '../e2e/support/test';
+import { runScenario } from '../e2e/support/uiScenarios';
 
-const SHOWN = [
-  'large-light/list-full',
-  'large-light/editor-pasted',
-  'large-light/detail-trial',
-  'large-dark/money-overview',
-];
+const OUTPUT_PATH = `${import.meta.dirname}/../../docs/screens.png`;
+// Wide enough for the preview to draw its phone frame and status bar.
+const FRAMED_VIEWPORT = { width: 1000, height: 900 };
 
-test("the README's picture", async ({ page }) => {
-  const images = SHOWN.map((name) => {
-    const png = readFileSync(`${import.meta.dirname}/out/${name}.png`, 'base64');
-    return `<img src="data:image/png;base64,${png}" style="width: 250px; border-radius: 20px">`;
-  });
-  await page.setViewportSize({ width: 1200, height: 700 });
-  await page.setContent(
-    `<main style="display: inline-flex; gap: 14px; padding: 14px; background: #DDE3DC">${images.join('')}</main>`,
-  );
-  await page.locator('main').screenshot({ path: `${import.meta.dirname}/../../docs/screens.png` });
+const README_SCREENS = [
+  { scenarioName: 'list', stateName: 'full', colorScheme: 'light' },
+  { scenarioName: 'editor', stateName: 'pasted', colorScheme: 'light' },
+  { scenarioName: 'detail', stateName: 'trial', colorScheme: 'light' },
+  { scenarioName: 'detail', stateName: 'return', colorScheme: 'dark' },
+  { scenarioName: 'money', stateName: 'overview', colorScheme: 'dark' },
+] as const;
+
+test('renders the README image', async ({ newPhone, context }) => {
+  test.setTimeout(300_000);
+  const imageTags: string[] = [];
+  for (const { scenarioName, stateName, colorScheme } of README_SCREENS) {
+    const phone = await newPhone({ viewport: FRAMED_VIEWPORT, colorScheme });
+    await runScenario(scenarioName, phone, async (currentStateName) => {
+      if (currentStateName !== stateName) return;
+      const png = await phone.page.locator('#app').screenshot();
+      imageTags.push(`<img src="data:image/png;base64,${png.toString('base64')}">`);
+    });
+  }
+
+  const page = await context.newPage();
+  await page.setViewportSize({ width: 1300, height: 600 });
+  await page.setContent(`
+    <style>
+      main { display: inline-flex; gap: 12px; padding: 12px; background: #DDE3DC }
+      img { width: 208px; border-radius: 27px }
+    </style>
+    <main>${imageTags.join('')}</main>`);
+  await page.locator('main').screenshot({ path: OUTPUT_PATH });
 });

@@ -32,7 +32,7 @@ function createScenarioContext(phone: Phone, onState: StateCallback) {
     await page.locator('[role=dialog]').waitFor({ state: 'detached' });
   }
   async function scrollToEnd() {
-    await page.mouse.move(6, 300);
+    await page.locator('#app').hover({ position: { x: 6, y: 300 } });
     await page.mouse.wheel(0, 5000);
     await page.waitForTimeout(300);
   }
@@ -92,7 +92,9 @@ const SCENARIOS: Record<string, (context: ScenarioContext) => Promise<void>> = {
 
   async detail({ page, phone, captureState, captureSheet }) {
     await phone.loadSampleData();
-    await tap(page, /^Next deadline/);
+    await tap(page, /^Trail running shoes/);
+    await captureState('return', /^Proof · 1/);
+    await tap(page, 'Back', /^Next deadline/);
     await captureState('trial', 'Keep it');
     await captureSheet('keep', 'Keep it');
     await captureSheet('more', 'More');
