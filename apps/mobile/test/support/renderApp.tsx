@@ -1,0 +1,28 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { App } from '../../app/App';
+import type { Device } from '../../src/device/device';
+
+jest.mocked(AccessibilityInfo.isReduceMotionEnabled).mockResolvedValue(true);
+
+const INSETS = { top: 47, bottom: 34, left: 0, right: 0 };
+const WAIT_OPTIONS = { timeout: 20_000 };
+
+export const renderApp = ({ device }: { device: Device }) =>
+  render(
+    <SafeAreaInsetsContext value={INSETS}>
+      <App device={device} textScale={1} />
+    </SafeAreaInsetsContext>,
+  );
+
+export const findByLabel = (label: string | RegExp) =>
+  screen.findByLabelText(label, {}, WAIT_OPTIONS);
+
+export const findByText = (text: string | RegExp) => screen.findByText(text, {}, WAIT_OPTIONS);
+
+export const pressControl = async (label: string | RegExp) =>
+  fireEvent.press(await findByLabel(label));
+
+export const performAccessibilityAction = async (label: string | RegExp, actionName: string) =>
+  fireEvent(await findByLabel(label), 'accessibilityAction', { nativeEvent: { actionName } });
