@@ -1,16 +1,20 @@
 import { space } from '@betimes/theme';
 import { useScrollToTop } from '@react-navigation/native';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, VirtualizedList } from 'react-native';
 import { useTabBarClearance } from '../../components/Screen';
+import type { Database } from '../../device/database';
+import { useListFilter } from '../../store/listFilter';
+import { useToday } from '../../store/services';
+import { useWindowedQuery } from '../../store/useWindowedQuery';
 import { useTheme } from '../../theme/theme';
 import { DeadlineRow } from './DeadlineRow';
 import { EmptyList } from './EmptyList';
 import { Filters } from './Filters';
 import { layOutList, rowHeight, type Slot } from './layout';
 import { NextDeadlineCard } from './NextDeadlineCard';
+import { readListPage } from './readListPage';
 import { SectionHeader } from './SectionHeader';
-import { useListWindow } from './useListWindow';
 
 interface Props {
   title: ReactNode;
@@ -18,8 +22,19 @@ interface Props {
   onShown(): void;
 }
 
+/** Does not render on a change to the filter, so a search keystroke renders the list only once. */
+function useListPage() {
+  const today = useToday();
+  const readWindow = useCallback(
+    (db: Database, startIndex: number) =>
+      readListPage(db, useListFilter.getState(), today, startIndex),
+    [today],
+  );
+  return useWindowedQuery(readWindow, useListFilter);
+}
+
 export function DeadlineList({ title, onShown }: Props) {
-  const { page, scrolledTo } = useListWindow();
+  const { page, setFirstVisibleIndex } = useListPage();
   const heightOfRow = rowHeight(useTheme());
   const paddingBottom = useTabBarClearance();
   const [headerHeight, setHeaderHeight] = useState(0);
@@ -38,7 +53,7 @@ export function DeadlineList({ title, onShown }: Props) {
   }, [isLoaded, onShown]);
   if (!page) return null;
 
-  const { filter, today, counts, next, rowAt } = page;
+  const { filter, today, counts, next, getRow } = page;
   const mode = filter.search.trim() ? 'searching' : 'browsing';
   const showsFinished = isOpenWhen[mode];
   const toggleFinished = () => setIsOpenWhen({ ...isOpenWhen, [mode]: !showsFinished });
@@ -51,7 +66,7 @@ export function DeadlineList({ title, onShown }: Props) {
         section === 'finished' ? { isOpen: showsFinished, onPress: toggleFinished } : null;
       return <SectionHeader section={section} count={counts[section]} toggle={toggle} />;
     }
-    const row = rowAt(position);
+    const row = getRow(position);
     return row ? <DeadlineRow {...row} today={today} /> : <View style={{ height: length }} />;
   }
 
@@ -66,11 +81,11 @@ export function DeadlineList({ title, onShown }: Props) {
         return { index, length, offset: headerHeight + offset };
       }}
       keyExtractor={({ section, position }: Slot) =>
-        position === null ? section : (rowAt(position)?.id ?? `unread-${position}`)
+        position === null ? section : (getRow(position)?.id ?? `unread-${position}`)
       }
       renderItem={renderSlot}
       onScroll={({ nativeEvent }) =>
-        scrolledTo((nativeEvent.contentOffset.y - headerHeight) / heightOfRow)
+        setFirstVisibleIndex((nativeEvent.contentOffset.y - headerHeight) / heightOfRow)
       }
       scrollEventThrottle={16}
       initialNumToRender={9}

@@ -1,16 +1,18 @@
 import type { ItemSelection } from '@betimes/shared/spending/selection';
 import { counted } from '@betimes/shared/words';
 import { radius, space } from '@betimes/theme';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { View, VirtualizedList } from 'react-native';
 import { useTabBarClearance } from '../../components/Screen';
 import { Paragraph } from '../../components/Section';
-import { useFormat } from '../../store/services';
+import type { Database } from '../../device/database';
+import { useFormat, useToday } from '../../store/services';
+import { useWindowedQuery } from '../../store/useWindowedQuery';
 import { makeStyles, useTheme } from '../../theme/theme';
 import { amountRowHeight, ShareRow } from './AmountRow';
 import { LeadFigure } from './FigureCards';
+import { readSharePage } from './readSharePage';
 import { useCents } from './useCents';
-import { useShares } from './useShares';
 import { FIGURE_WORDS, nameOf } from './words';
 
 /** A row and the hairline above it. */
@@ -24,14 +26,20 @@ export function ShareList({ selection }: { selection: ItemSelection }) {
   const length = slotHeight(useTheme().textScale);
   const paddingBottom = useTabBarClearance();
   const [headerHeight, setHeaderHeight] = useState(0);
-  const { page, scrolledTo } = useShares(selection);
+  const today = useToday();
+  const { page, setFirstVisibleIndex } = useWindowedQuery(
+    useCallback(
+      (db: Database, startIndex: number) => readSharePage(db, selection, today, startIndex),
+      [selection, today],
+    ),
+  );
   if (!page) return null;
 
-  const { total, shareAt } = page;
+  const { total, getShare } = page;
   const { meaning } = FIGURE_WORDS[selection.show];
 
   function renderSlot({ index }: { index: number }) {
-    const share = shareAt(index);
+    const share = getShare(index);
     return (
       <View
         style={[styles.slot, index === 0 && styles.first, index === total.count - 1 && styles.last]}
@@ -47,10 +55,10 @@ export function ShareList({ selection }: { selection: ItemSelection }) {
       getItemCount={() => total.count}
       getItem={(_, index) => index}
       getItemLayout={(_, index) => ({ index, length, offset: headerHeight + index * length })}
-      keyExtractor={(_, index) => shareAt(index)?.id ?? `unread-${index}`}
+      keyExtractor={(_, index) => getShare(index)?.id ?? `unread-${index}`}
       renderItem={renderSlot}
       onScroll={({ nativeEvent }) =>
-        scrolledTo((nativeEvent.contentOffset.y - headerHeight) / length)
+        setFirstVisibleIndex((nativeEvent.contentOffset.y - headerHeight) / length)
       }
       scrollEventThrottle={16}
       windowSize={3}

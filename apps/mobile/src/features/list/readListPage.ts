@@ -1,0 +1,19 @@
+import type { IsoDate } from '@betimes/shared/calendar';
+import { readListCounts, readListRows, readNextDeadline, type ListFilter } from '../../db/list';
+import type { Database } from '../../device/database';
+import { WINDOW_ROW_COUNT } from '../../store/useWindowedQuery';
+
+/** Reads the section counts, the next deadline and the window of rows that starts at `startIndex`. */
+export async function readListPage(
+  db: Database,
+  filter: ListFilter,
+  today: IsoDate,
+  startIndex: number,
+) {
+  const [counts, rows, next] = await Promise.all([
+    readListCounts(db, filter, today),
+    readListRows(db, filter, startIndex, WINDOW_ROW_COUNT),
+    readNextDeadline(db, today),
+  ]);
+  return { filter, today, counts, next, getRow: (index: number) => rows[index - startIndex] };
+}
