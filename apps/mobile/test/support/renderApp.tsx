@@ -3,16 +3,17 @@ import { AccessibilityInfo } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { App } from '../../app/App';
 import type { Device } from '../../src/device/device';
+import type { Services } from '../../src/store/services';
 
 jest.mocked(AccessibilityInfo.isReduceMotionEnabled).mockResolvedValue(true);
 
 const INSETS = { top: 47, bottom: 34, left: 0, right: 0 };
 const WAIT_OPTIONS = { timeout: 20_000 };
 
-export const renderApp = ({ device }: { device: Device }) =>
+export const renderApp = ({ device }: { device: Device }, onReady?: (services: Services) => void) =>
   render(
     <SafeAreaInsetsContext value={INSETS}>
-      <App device={device} textScale={1} />
+      <App device={device} textScale={1} onReady={onReady} />
     </SafeAreaInsetsContext>,
   );
 
