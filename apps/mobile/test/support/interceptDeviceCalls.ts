@@ -1,3 +1,4 @@
+import type { Database } from '../../src/device/database';
 import type { Device } from '../../src/device/device';
 
 export interface DeviceCall {
@@ -10,18 +11,26 @@ export interface DeviceCall {
 
 type Interceptor = (call: DeviceCall) => Promise<unknown>;
 
-function wrapFunction(name: string, target, interceptor: Interceptor) {
+function wrapFunction(
+  name: string,
+  target: (...args: unknown[]) => unknown,
+  interceptor: Interceptor,
+) {
   return (...args: unknown[]) => interceptor({ name, args, proceed: async () => target(...args) });
 }
 
-function wrapMethods(prefix: string, target: object, interceptor: Interceptor) {
-  const wrapped = { ...target };
+function wrapMethods<Target extends object>(
+  prefix: string,
+  target: Target,
+  interceptor: Interceptor,
+) {
+  const wrapped: Record<string, unknown> = {};
   for (const [key, value] of Object.entries(target)) {
     if (typeof value === 'function') {
       wrapped[key] = wrapFunction(`${prefix}.${key}`, value, interceptor);
     }
   }
-  return wrapped;
+  return { ...target, ...wrapped };
 }
 
 /**
@@ -40,6 +49,6 @@ export function interceptDeviceCalls(device: Device, interceptor: Interceptor): 
       ...device.alerts,
       permission: wrapFunction('alerts.permission', device.alerts.permission, interceptor),
     },
-    openDatabase: async () => wrapMethods('db', await openDatabase(), interceptor),
+    openDatabase: async () => wrapMethods('db', (await openDatabase()) as Database, interceptor),
   } as Device;
 }
