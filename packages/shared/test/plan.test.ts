@@ -89,3 +89,29 @@ test.each([
   const snooze = snoozeUntil('2027-06-10', '09:00', at(now));
   expect(snooze && `${snooze.date} ${snooze.time}`).toBe(expected);
 });
+
+test('a snooze does not yield to a later-period alert that has no slot', () => {
+  const fields = { deadlineDate: '2027-05-03', renewalPeriod: 'monthly' } as const;
+  const snooze = { deadlineDate: '2027-06-03', date: '2027-06-02', time: '10:00' };
+  const earlierItems = Array.from({ length: 20 }, (_, index) =>
+    item({ ...fields, id: `${index}` }),
+  );
+  const snoozedItem = item({ ...fields, alertTime: '10:00', snooze });
+  const { scheduled } = planReminders([...earlierItems, snoozedItem], june1);
+  expect(scheduled.at(-1)?.occurrence).toEqual(snooze);
+});
+
+test('an offset longer than the period is planned when other renewals fill the 20 slots', () => {
+  const dailyItem = item({ id: 'daily', deadlineDate: '2027-06-01', renewalPeriod: 'daily' });
+  // July 31 has only its own day left, but August 31 alerts on June 2.
+  const monthlyItem = item({
+    deadlineDate: '2027-05-31',
+    renewalPeriod: 'monthly',
+    reminderOffsets: [90, 0],
+  });
+  const { scheduled } = planReminders([dailyItem, monthlyItem], june1);
+  expect(scheduled.find((planned) => planned.item === monthlyItem)?.occurrence).toMatchObject({
+    date: '2027-06-02',
+    deadlineDate: '2027-08-31',
+  });
+});

@@ -5,6 +5,7 @@ import {
   keepTrial,
   markDone,
   reactivate,
+  renew,
 } from '../../src/features/deadlines/changes';
 import { actOnAlert, snoozeAlert } from '../../src/features/reminders/alertButtons';
 import { deleteAllData } from '../../src/features/settings/changes';
@@ -94,4 +95,47 @@ test('an old alert does no harm to a trial that was kept, then deleted', async (
   expect(await readItem(services.db, item.id)).toEqual(renewal);
   await deleteItem(services, item.id);
   await expect(actOnAlert(services, subjects[0])).rejects.toThrow('has been deleted');
+});
+
+describe('a snooze of a later period', () => {
+  const snoozeTime = '2027-07-08T07:00Z';
+
+  /** Snoozes the July alert of a monthly renewal whose stored deadline is June 10. */
+  async function snoozeJulyAlert() {
+    const fields = { type: 'renewal', renewalPeriod: 'monthly', reminderOffsets: [3] };
+    const app = await alerted(fields, '2027-07-07T10:00Z');
+    await snoozeAlert(app.services, app.subjects[1]);
+    return app;
+  }
+
+  test('survives renewing the period before it', async () => {
+    const { phone, services, item } = await snoozeJulyAlert();
+    await renew(services, item.id);
+    await services.reminders.settled();
+    expect(phone.pendingTimes()).toContain(snoozeTime);
+  });
+
+  test('is cancelled by renewing its own period', async () => {
+    const { phone, services, subjects } = await snoozeJulyAlert();
+    await actOnAlert(services, subjects[1]);
+    await services.reminders.settled();
+    expect(phone.pendingTimes()).not.toContain(snoozeTime);
+  });
+
+  test('is cancelled by an edit that removes its period', async () => {
+    const { phone, services, item } = await snoozeJulyAlert();
+    await edit(services, item, { renewalPeriod: 'yearly' });
+    expect(phone.pendingTimes()).not.toContain(snoozeTime);
+  });
+
+  test('is not replaced by an earlier snooze on undo', async () => {
+    const { phone, services, item, subjects } = await snoozeJulyAlert();
+    const { undo } = await renew(services, item.id);
+    await services.reminders.settled();
+    phone.notifications.setClock(snoozeTime);
+    await snoozeAlert(services, subjects[1]);
+    await undo();
+    await services.reminders.settled();
+    expect(phone.pendingTimes()).toContain('2027-07-09T07:00Z');
+  });
 });

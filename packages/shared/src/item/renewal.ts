@@ -61,6 +61,10 @@ export function periodsAhead(item: Billing, date: IsoDate): number | null {
   return deadlineAfter(item, periods) === date ? periods : null;
 }
 
+/** Whether `deadlineDate` is the stored deadline of `item` or that of a later period. */
+export const hasPeriod = (item: Billing, deadlineDate: IsoDate): boolean =>
+  periodsAhead(item, deadlineDate) !== null;
+
 /** The change that moves a renewal on, keeping its billing day: Jan 31, Feb 28, Mar 31. */
 export function renewed(item: Billing, periods = 1): Pick<Billing, 'deadlineDate' | 'billingDay'> {
   const { unit } = lengthOf(item);

@@ -1,11 +1,11 @@
-import { DAY_MS, daysBetween, HOUR_MS } from '../calendar';
+import { DAY_MS, daysBetween, HOUR_MS, type IsoDate } from '../calendar';
 import type { Format } from '../format';
 import { TYPE_NAMES } from '../item/kinds';
 import { repeats } from '../item/renewal';
 import type { Item } from '../schemas/item';
 import { daysAway, dotted } from '../words';
 import type { Plan, Plannable, Planned } from './plan';
-import type { AlertAction, Reminder } from './reminder';
+import { getReminderId, type AlertAction, type Reminder } from './reminder';
 
 export type RemindedItem = Plannable & Pick<Item, 'title' | 'type' | 'merchant'>;
 
@@ -16,15 +16,18 @@ export function alertActionOf(item: Pick<Item, 'type' | 'renewalPeriod'>): Alert
   return repeats(item) ? 'renewed' : 'done';
 }
 
-export const daysAhead = ({ occurrence }: Planned<unknown>): number =>
-  daysBetween(occurrence.date, occurrence.deadlineDate);
-
-export function reminderFor(planned: Planned<RemindedItem>, format: Format): Reminder {
-  const { item, occurrence, fireAt } = planned;
+export function createReminder(
+  { item, occurrence, fireAt }: Planned<RemindedItem>,
+  today: IsoDate,
+  format: Format,
+): Reminder {
   const { deadlineDate } = occurrence;
+  // A skipped occurrence fires today even if its own date has passed.
+  const fireDate = occurrence.date < today ? today : occurrence.date;
+  const daysLeft = daysBetween(fireDate, deadlineDate);
   return {
-    id: `${item.id}/${occurrence.date}T${occurrence.time}`,
-    title: `${TYPE_NAMES[item.type]} ends ${daysAway(daysAhead(planned))}`,
+    id: getReminderId(item.id, occurrence),
+    title: `${TYPE_NAMES[item.type]} ${daysLeft < 0 ? 'ended' : 'ends'} ${daysAway(daysLeft)}`,
     body: dotted(item.title, item.merchant, format.fullDate(deadlineDate)),
     fireAt: new Date(fireAt).toISOString(),
     subject: { itemId: item.id, deadlineDate, action: alertActionOf(item) },

@@ -4,7 +4,10 @@ import type { ItemFields } from '../schemas/item';
 import { instantAt, wallTimeAt, type WallTime } from '../zone';
 
 /** The fields that say when an item alerts. */
-export type Timing = Billing & Pick<ItemFields, 'reminderOffsets' | 'alertTime'>;
+export interface Timing extends Billing, Pick<ItemFields, 'reminderOffsets' | 'alertTime'> {
+  /** Wall times of recently delivered alerts. A zone change can put them in the future again. */
+  deliveredTimes?: WallTime[] | undefined;
+}
 
 /** One alert: when it fires, and the deadline that it warns of. */
 export interface Occurrence extends WallTime {
@@ -27,8 +30,16 @@ export function isAhead({ date, time }: WallTime, moment: Moment): boolean {
   );
 }
 
-/** The alerts still to come for one deadline, which is the stored one unless another is given. */
-export function occurrencesFor(
+export const isSameWallTime = (a: WallTime, b: WallTime): boolean =>
+  a.date === b.date && a.time === b.time;
+
+/** Whether `wallTime` is after `moment` and `item` has not already alerted at it. */
+export const isUpcoming = (item: Timing, wallTime: WallTime, moment: Moment): boolean =>
+  isAhead(wallTime, moment) &&
+  !item.deliveredTimes?.some((delivered) => isSameWallTime(delivered, wallTime));
+
+/** Returns the upcoming alerts of the period that ends on `deadlineDate`. */
+export function getOccurrences(
   item: Timing,
   moment: Moment,
   deadlineDate = item.deadlineDate,
@@ -36,29 +47,37 @@ export function occurrencesFor(
   if (deadlineDate < moment.yesterday) return [];
   return item.reminderOffsets
     .map((days) => ({ deadlineDate, date: addDays(deadlineDate, -days), time: item.alertTime }))
-    .filter((occurrence) => isAhead(occurrence, moment));
+    .filter((occurrence) => isUpcoming(item, occurrence, moment));
 }
 
 /**
- * A renewal's alerts after its stored deadline. `within` covers the periods up to a year from
- * today, and always the next one; `beyond` is the period after those. Periods whose alerts all
- * come after `until` are left out of both.
+ * Returns a renewal's alerts for the periods after its stored deadline. `within` covers the periods
+ * up to a year from today, and always the first that has an alert; `beyond` includes the earliest
+ * alert of the rest. Periods whose alerts all fall after `cutoffDate` are omitted from both.
  */
-export function laterOccurrences(item: Timing, moment: Moment, until: IsoDate | null = null) {
+export function getLaterOccurrences(
+  item: Timing,
+  moment: Moment,
+  cutoffDate: IsoDate | null = null,
+) {
   const within: Occurrence[] = [];
-  if (!repeats(item) || item.reminderOffsets.length === 0) return { within, beyond: [] };
+  const beyond: Occurrence[] = [];
+  if (!repeats(item) || item.reminderOffsets.length === 0) return { within, beyond };
 
-  // Where two periods would alert on one day, the nearer deadline speaks.
-  const takenDates = new Set(occurrencesFor(item, moment).map(({ date }) => date));
+  const maxOffset = Math.max(...item.reminderOffsets);
+  // When two periods alert on the same date, the nearer deadline takes precedence.
+  const usedDates = new Set(getOccurrences(item, moment).map(({ date }) => date));
+  let maxDate = cutoffDate;
   for (let period = Math.max(1, periodsUntil(item, moment.yesterday)); ; period++) {
     const deadlineDate = deadlineAfter(item, period);
-    const ahead = occurrencesFor(item, moment, deadlineDate);
-    if (until && ahead.length > 0 && ahead.every(({ date }) => date > until))
-      return { within, beyond: [] };
-    if (deadlineDate > moment.yearAhead && within.length > 0) return { within, beyond: ahead };
-    for (const occurrence of ahead) {
-      if (!takenDates.has(occurrence.date)) within.push(occurrence);
-      takenDates.add(occurrence.date);
+    // Tests the period's earliest alert even if it has passed, because the next period's may not have.
+    if (maxDate && addDays(deadlineDate, -maxOffset) > maxDate) return { within, beyond };
+    const isBeyond = deadlineDate > moment.yearAhead && within.length > 0;
+    for (const occurrence of getOccurrences(item, moment, deadlineDate)) {
+      if (usedDates.has(occurrence.date)) continue;
+      usedDates.add(occurrence.date);
+      (isBeyond ? beyond : within).push(occurrence);
+      if (isBeyond && (!maxDate || occurrence.date < maxDate)) maxDate = occurrence.date;
     }
   }
 }

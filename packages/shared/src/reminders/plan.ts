@@ -1,9 +1,10 @@
 import type { IsoDate } from '../calendar';
+import { hasPeriod } from '../item/renewal';
 import { instantAt } from '../zone';
 import {
-  isAhead,
-  laterOccurrences,
-  occurrencesFor,
+  getLaterOccurrences,
+  getOccurrences,
+  isUpcoming,
   type Moment,
   type Occurrence,
   type Timing,
@@ -73,34 +74,56 @@ function shortlist<Item extends Plannable>(size: number, zone: string) {
   };
 }
 
-/** An item's snooze, unless it has passed or another of its alerts fires at that instant. */
-function snoozeOf({ snooze }: Plannable, others: Occurrence[], moment: Moment): Occurrence[] {
-  if (!snooze || !isAhead(snooze, moment)) return [];
-  const fireAt = ({ date, time }: Occurrence) => instantAt(date, time, moment.zone);
-  return others.some((other) => other.date === snooze.date && fireAt(other) === fireAt(snooze))
-    ? []
-    : [snooze];
+/** Returns the item's snooze if its deadline is still that of one of the item's periods. */
+export function getValidSnooze(item: Plannable): Occurrence | null {
+  return item.snooze && hasPeriod(item, item.snooze.deadlineDate) ? item.snooze : null;
 }
 
-/** Chooses which reminders of these active items the phone should hold. */
+/** Returns the upcoming snooze of `item`, unless a regular alert of `item` fires at that instant. */
+function getSnoozeOccurrences(
+  item: Plannable,
+  laterPeriods: Planned<Plannable>[],
+  moment: Moment,
+): Occurrence[] {
+  const snooze = getValidSnooze(item);
+  if (!snooze || !isUpcoming(item, snooze, moment)) return [];
+  const getInstant = ({ date, time }: Occurrence) => instantAt(date, time, moment.zone);
+  const fireAt = getInstant(snooze);
+  const isDuplicate =
+    getOccurrences(item, moment).some((other) => getInstant(other) === fireAt) ||
+    laterPeriods.some((other) => other.item === item && other.fireAt === fireAt);
+  return isDuplicate ? [] : [snooze];
+}
+
+/** Schedules the earliest `MOST_SCHEDULED` of `eligible`. The rest are left out with `excluded`. */
+export function createPlan<Item extends Plannable>(
+  eligible: Planned<Item>[],
+  excluded: Planned<Item>[],
+): Plan<Item> {
+  const sorted = [...eligible].sort(inFiringOrder);
+  const leftOut = [...sorted.slice(MOST_SCHEDULED), ...excluded].sort(inFiringOrder);
+  return { scheduled: sorted.slice(0, MOST_SCHEDULED), firstLeftOut: leftOut[0] ?? null };
+}
+
+/** Selects the reminders to schedule for `items`, all of which must be active. */
 export function planReminders<Item extends Plannable>(items: Item[], moment: Moment): Plan<Item> {
   // Each list keeps one more than can be scheduled, to learn what is left out first.
   const current = shortlist<Item>(MOST_SCHEDULED + 1, moment.zone);
   const later = shortlist<Item>(MOST_FOR_LATER_PERIODS + 1, moment.zone);
-  const tooFar = shortlist<Item>(1, moment.zone);
+  const outOfRange = shortlist<Item>(1, moment.zone);
 
   for (const item of items) {
-    const own = occurrencesFor(item, moment);
-    const { within, beyond } = laterOccurrences(item, moment, later.lastDate());
-    current.offer(item, own);
-    current.offer(item, snoozeOf(item, own.concat(within), moment));
+    const { within, beyond } = getLaterOccurrences(item, moment, later.lastDate());
+    current.offer(item, getOccurrences(item, moment));
     later.offer(item, within);
-    tooFar.offer(item, beyond);
+    outOfRange.offer(item, beyond);
   }
 
   const laterPeriods = later.soonest();
-  const crowdedOut = laterPeriods.splice(MOST_FOR_LATER_PERIODS);
-  const scheduled = [...current.soonest(), ...laterPeriods].sort(inFiringOrder);
-  const leftOut = [...scheduled.splice(MOST_SCHEDULED), ...crowdedOut, ...tooFar.soonest()];
-  return { scheduled, firstLeftOut: leftOut.sort(inFiringOrder)[0] ?? null };
+  const laterOverflow = laterPeriods.splice(MOST_FOR_LATER_PERIODS);
+  for (const item of items) current.offer(item, getSnoozeOccurrences(item, laterPeriods, moment));
+  return createPlan(
+    [...current.soonest(), ...laterPeriods],
+    [...laterOverflow, ...outOfRange.soonest()],
+  );
 }

@@ -1,4 +1,5 @@
 import type { IsoDate } from '../calendar';
+import type { WallTime } from '../zone';
 
 /** The button that an alert has beside Snooze, by the kind of its item. */
 export const ALERT_ACTIONS = ['cancelled', 'renewed', 'done'] as const;
@@ -29,6 +30,16 @@ export interface Reminder {
   fireAt: string;
   /** Null for the app's own notices, which have no buttons. */
   subject: AlertSubject | null;
+}
+
+/** The id contains the wall time, not the instant, so it is the same in every zone. */
+export const getReminderId = (itemId: string, { date, time }: WallTime): string =>
+  `${itemId}/${date}T${time}`;
+
+/** Extracts the wall time from an id that `getReminderId` returned. */
+export function parseWallTime(reminderId: string): WallTime {
+  const suffix = reminderId.slice(reminderId.lastIndexOf('/') + 1);
+  return { date: suffix.slice(0, 10), time: suffix.slice(11) };
 }
 
 /** iOS keeps this many pending notifications for an app, and silently drops the rest. */

@@ -1,12 +1,15 @@
 import { OUTCOME_OF } from '@betimes/shared/item/kinds';
-import { kept, renewed, repeats } from '@betimes/shared/item/renewal';
+import { hasPeriod, kept, renewed, repeats } from '@betimes/shared/item/renewal';
 import { isIsoDate } from '@betimes/shared/calendar';
 import type { Period } from '@betimes/shared/period';
 import { Refusal } from '@betimes/shared/refusal';
+import type { Occurrence } from '@betimes/shared/reminders/occurrences';
 import type { Item } from '@betimes/shared/schemas/item';
 import { readAttachments } from '../../db/attachments';
+import { putLaterSnooze } from '../../db/backup';
 import { dropItem, putItem, readItem } from '../../db/items';
-import { putSnooze, readSnooze } from '../../db/reminders';
+import { readSnooze } from '../../db/reminders';
+import type { Statement } from '../../device/database';
 import type { Services } from '../../store/services';
 import { absolutePath, discard } from '../storage/paths';
 
@@ -26,34 +29,40 @@ export async function requireItem({ db }: Services, id: string): Promise<Item> {
 const editTime = ({ device }: Services, item: Item) =>
   new Date(Math.max(device.clock.now(), Date.parse(item.updatedAt) + 1)).toISOString();
 
-/** Changes an item by what `decide` makes of it as it is now stored. */
+/**
+ * Statements that store `item` with the latest of `snoozes` whose period is still open. A trigger
+ * deletes the snooze whenever `deadlineDate` changes, even one that belongs to a later period.
+ */
+function putItemWithSnooze(item: Item, snoozes: (Occurrence | null)[]): Statement[] {
+  const openSnoozes = snoozes
+    .filter((snooze) => snooze !== null)
+    .filter(({ deadlineDate }) => item.status === 'active' && hasPeriod(item, deadlineDate));
+  return [putItem(item), ...openSnoozes.map((snooze) => putLaterSnooze(item.id, snooze))];
+}
+
+/** Applies the changes that `getChanges` returns for the stored item. */
 export const reviseItem = (
   services: Services,
   id: string,
-  decide: (item: Item) => Partial<Item>,
+  getChanges: (item: Item) => Partial<Item>,
 ): Promise<Revision> =>
   services.change(async () => {
     const { db } = services;
     const [before, snooze] = await Promise.all([requireItem(services, id), readSnooze(db, id)]);
-    const item = { ...before, ...decide(before), updatedAt: editTime(services, before) };
+    const item = { ...before, ...getChanges(before), updatedAt: editTime(services, before) };
     if (!isIsoDate(item.deadlineDate))
       throw new Refusal("A deadline can't be after the year 2999.");
-    await db.commit([putItem(item)]);
+    await db.commit(putItemWithSnooze(item, [snooze]));
 
     const undo = () =>
       services.change(async () => {
         const current = await requireItem(services, id);
         if (current.updatedAt !== item.updatedAt)
           throw new Refusal("This deadline has changed since, so that can't be undone.");
-        await db.commit([
-          // Its category may have been deleted meanwhile.
-          putItem({
-            ...before,
-            categoryId: current.categoryId,
-            updatedAt: editTime(services, current),
-          }),
-          ...(snooze ? [putSnooze({ ...snooze, itemId: id })] : []),
-        ]);
+        // `before.categoryId` may refer to a category that has since been deleted.
+        const { categoryId } = current;
+        const reverted = { ...before, categoryId, updatedAt: editTime(services, current) };
+        await db.commit(putItemWithSnooze(reverted, [await readSnooze(db, id), snooze]));
       });
     return { item, undo };
   });

@@ -6,9 +6,12 @@ import { planReminders } from '@betimes/shared/reminders/plan';
 import type { Item } from '@betimes/shared/schemas/item';
 import { capitalised, counted, periodName } from '@betimes/shared/words';
 import { Row, RowGroup } from '../../components/Rows';
+import { readScheduled } from '../../db/reminders';
 import { useFormat, useLive } from '../../store/services';
+import { useQuery } from '../../store/useQuery';
 import { alertName } from '../deadlines/describe';
 import { KIND_LOOKS } from '../deadlines/kindLooks';
+import { getDeliveredTimes, wasRecentlyDue } from '../reminders/deliveries';
 
 interface Props {
   item: Item;
@@ -20,14 +23,17 @@ function NextReminderRow({ item, snooze }: Omit<Props, 'categoryName'>) {
   const moment = useLive((state) => state.moment);
   const isOff = useLive((state) => state.permission === 'denied');
   const format = useFormat();
+  const scheduledRows = useQuery(readScheduled) ?? [];
 
-  function describe() {
+  function describeNextReminder() {
     if (item.reminderOffsets.length === 0 && !snooze) return 'None chosen';
-    const [next] = planReminders([{ ...item, snooze }], moment).scheduled;
+    const delivered = scheduledRows.filter((row) => wasRecentlyDue(row, moment.now));
+    const deliveredTimes = getDeliveredTimes(delivered, item.id);
+    const [next] = planReminders([{ ...item, snooze, deliveredTimes }], moment).scheduled;
     if (!next) return 'None left: all have passed';
     return isOff ? 'Off' : capitalised(alertName(next.occurrence, moment.today, format));
   }
-  return <Row icon="notifications-outline" label="Next reminder" value={describe()} />;
+  return <Row icon="notifications-outline" label="Next reminder" value={describeNextReminder()} />;
 }
 
 export function Facts({ item, snooze, categoryName }: Props) {

@@ -1,7 +1,7 @@
 import type { Format } from '@betimes/shared/format';
 import {
-  laterOccurrences,
-  occurrencesFor,
+  getLaterOccurrences,
+  getOccurrences,
   type Moment,
 } from '@betimes/shared/reminders/occurrences';
 import { listed } from '@betimes/shared/words';
@@ -29,10 +29,10 @@ function forecast(
     renewalPeriod: renewalPeriodOf(draft),
     billingDay: null,
   };
-  const dates = occurrencesFor(timing, moment).map(({ date }) => format.date(date, moment.today));
+  const dates = getOccurrences(timing, moment).map(({ date }) => format.date(date, moment.today));
   if (dates.length > 0) return { text: listed(dates), isWarning: false };
 
-  const [next] = laterOccurrences(timing, moment).within;
+  const [next] = getLaterOccurrences(timing, moment).within;
   const text = next
     ? `These times have passed. The next period alerts on ${format.date(next.date, moment.today)}`
     : 'No reminder left: these times have passed';

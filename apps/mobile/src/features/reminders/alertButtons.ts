@@ -2,10 +2,10 @@ import { periodsAhead, renewed } from '@betimes/shared/item/renewal';
 import { Refusal } from '@betimes/shared/refusal';
 import { alertActionOf } from '@betimes/shared/reminders/messages';
 import type { Occurrence } from '@betimes/shared/reminders/occurrences';
-import type { AlertSubject } from '@betimes/shared/reminders/reminder';
+import { getReminderId, type AlertSubject } from '@betimes/shared/reminders/reminder';
 import { snoozeUntil } from '@betimes/shared/reminders/snooze';
 import type { Item } from '@betimes/shared/schemas/item';
-import { putSnooze } from '../../db/reminders';
+import { dropScheduled, putSnooze } from '../../db/reminders';
 import { presentMoment } from '../../store/live';
 import type { Services } from '../../store/services';
 import { requireItem, reviseItem, type Revision } from '../deadlines/changes';
@@ -39,6 +39,10 @@ export const snoozeAlert = (services: Services, subject: AlertSubject): Promise<
       presentMoment(services.device),
     );
     if (!snooze) throw new Refusal("There's no time left to snooze this deadline.");
-    await services.db.commit([putSnooze({ ...snooze, itemId: item.id })]);
+    await services.db.commit([
+      putSnooze({ ...snooze, itemId: item.id }),
+      // After a zone change, the row of a delivered alert at this wall time would suppress the snooze.
+      dropScheduled(getReminderId(item.id, snooze)),
+    ]);
     return snooze;
   });

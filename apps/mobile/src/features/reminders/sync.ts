@@ -1,5 +1,5 @@
 import type { Services } from '../../store/services';
-import { reconcile, type ReconcileContext } from './reconcile';
+import { reconcileReminders, type ReconcileContext } from './reconcile';
 
 /** Runs one reconcile at a time. Requests that come during a run share the single run after it. */
 export function createReminderSync(context: ReconcileContext): Services['reminders'] {
@@ -8,7 +8,7 @@ export function createReminderSync(context: ReconcileContext): Services['reminde
 
   async function run() {
     isWaiting = false;
-    const remindersFailed = await reconcile(context).then(
+    const remindersFailed = await reconcileReminders(context).then(
       () => false,
       () => true,
     );
