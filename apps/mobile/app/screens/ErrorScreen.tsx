@@ -12,7 +12,7 @@ const MESSAGES = {
   corrupt: {
     icon: 'warning-outline',
     title: "Your data can't be opened",
-    body: 'Its file is damaged or missing. Betimes has changed nothing and kept your proof files. Restoring this iPhone from its backup can bring your data back. Reinstall the app only if you have a Betimes backup to restore.',
+    body: 'Its file is damaged or missing. Betimes has changed nothing and kept your proof files. Restoring this iPhone from its backup can bring your data back. Deleting the app erases everything, so reinstall it only if you have a Betimes backup.',
   },
   other: {
     icon: 'alert-circle-outline',
