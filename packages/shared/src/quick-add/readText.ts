@@ -13,7 +13,7 @@ import { isBilledByApple, lastDayToCancel } from './choose/notice';
 import { chooseLink } from './choose/pageLink';
 import { quoteOf } from './choose/quote';
 import { chooseReference } from './choose/reference';
-import { statedStart } from './choose/start';
+import { findStatedStart } from './choose/start';
 import { chooseTotal } from './choose/total';
 import { findFacts, type Facts, type TextContext } from './find/facts';
 import { billedLength } from './find/periods';
@@ -92,7 +92,7 @@ export function readText(text: string, context: TextContext): Reading {
     facts,
     deadline ? !isCharge : facts.passage.count('total') > 0,
   );
-  const start = deadline?.stated.start ?? statedStart(facts);
+  const start = deadline?.stated.start ?? findStatedStart(facts);
   return {
     ...terms,
     type,

@@ -16,16 +16,19 @@ const WEIGHTS = {
 
 /** Whether a length is what one payment buys: "$40 for 6 months", "2-year plan". */
 function isPlanLength(passage: Passage, length: LengthMention, price: Span, isTrial: boolean) {
-  const leadUp = passage.leadUp(length);
-  if (length.use !== 'term' || /\b(?:within|after|last|first)\s$/i.test(leadUp)) return false;
+  const prefix = passage.leadUp(length);
+  if (length.use !== 'term' || /\b(?:within|after|last|first)\s$/i.test(prefix)) return false;
   if (passage.near(wordAt(length.last), ['trial', 'free', 'return', 'refund', 'warranty'], 3))
     return false;
-  const isBought = /(?:for|another) $/.test(leadUp);
-  if ((isBought || length.first > price.last) && passage.steps(price, length) <= (isBought ? 8 : 3))
-    return length.first > price.last || !isTrial;
+  const hasPreposition = /(?:for|another) $/.test(prefix);
+  const followsPrice = length.first > price.last;
+  const isLinkedOnLine = hasPreposition && passage.shareLine(price, length);
+  if (passage.steps(price, length) <= (isLinkedOnLine ? 8 : 3)) {
+    if (followsPrice || (isLinkedOnLine && !isTrial)) return true;
+  }
   return (
     !isTrial &&
-    passage.near(length, ['subscription', 'renew', 'plan', 'service'], isBought ? 20 : 8)
+    passage.near(length, ['subscription', 'renew', 'plan', 'service'], hasPreposition ? 20 : 8)
   );
 }
 

@@ -16,4 +16,10 @@ export interface Candidate {
   start: IsoDate | undefined;
   /** Whether words such as "ends" or "until" call it a deadline. */
   isStated?: boolean;
+  /** True if its label is a charge or a renewal, and not only an expiry. */
+  isBilling?: boolean;
+  /** True if `topic` comes from the whole text and not from the date's own sentence. */
+  isTopicInherited?: boolean;
+  /** True if the date's sentence has an unknown subject and no topic word. */
+  isOffTopic?: boolean;
 }

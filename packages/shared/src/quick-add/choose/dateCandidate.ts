@@ -1,115 +1,174 @@
+import { daysBetween } from '../../calendar';
 import { weigh } from '../best';
 import { isLabelled, isToCome, type LabelledDate } from '../find/dates';
 import type { Facts } from '../find/facts';
 import { billedLength } from '../find/periods';
 import { isAside, isPitched } from '../find/pitch';
 import type { Candidate } from './candidate';
-import { FIRMNESS, firmnessOf, isAboutSomethingElse, isCancelBy } from './dateRole';
-import { prominence, textDoubt, TOPIC_CUES, topicAround, type About } from './topic';
+import { getLabelStrength, hasOtherSubject, isCancelBy, LABEL_STRENGTH } from './dateRole';
+import { getOffTopicScope } from './relevance';
+import {
+  findTopic,
+  getProminence,
+  getTextPenalty,
+  isHeadlineTopic,
+  type TopicMatch,
+} from './topic';
 
-const SUPPORT = {
+const BONUSES = {
+  label: 3,
   topic: 2,
-  recurs: 0.5,
-  recursWithNoTopic: 1.1,
-  calledNext: 0.8,
-  // Wording varies without end, but a text about a deadline rarely names just one other day.
-  onlyDayToCome: 1.2,
-  besidePrice: 0.4,
-  typedBesidePrice: 0.4,
-  willBeCharged: 0.5,
+  recurringWithWeakTopic: 1.1,
+  // Covers wording that the vocabulary lacks.
+  onlyRelevantDate: 1.2,
+  nearPrice: 0.4,
+  typedNearPrice: 0.4,
+  futureTenseCharge: 0.5,
 };
-const DOUBT = {
-  aboutSomethingElse: -4.5,
-  // "Bought Nov 1 - Dec 24" says which purchases count.
-  rangeOfPurchases: -3,
+const PENALTIES = {
+  otherSubject: -4.5,
+  offTopicSentence: -0.5,
+  offTopicParagraph: -0.8,
+  // Adds to the above if the heading does not name the topic either.
+  offTopicText: -1.5,
+  // "Bought Nov 1 - Dec 24" defines which purchases are eligible.
+  purchaseRange: -3,
   nearOffer: -0.5,
-  endsOffer: -1.3,
-  pitched: -0.7,
-  inAside: -1.8,
-  guessedFromLittle: -1,
-  superseded: -1,
-  // "Accept by May 4" is a deadline for something, but it doesn't say for this.
-  untilWithNoSubject: -0.8,
+  offerExpiry: -1.3,
+  promotional: -0.7,
+  inFooter: -1.8,
+  superseded: -1.5,
+  // During a trial, a distant date is a later renewal.
+  distantForTrial: -3,
   relativeInProse: -0.2,
-  today: -0.6,
-  // Much is said of today that is no deadline: "Due today: $0.00".
-  todayWithNoEnding: -1.2,
+  // "Return" has many senses, so it must label its date: "Return by", "Returns:".
+  unlabelledReturn: -2,
+  // "Due today: $0.00" is not a deadline.
+  todayWithoutExpiry: -1.8,
 };
-const WEAKLY_A_CHARGE: About = { topic: 'charge', strength: 0.1 };
+const PURCHASE_VERB = /\b(?:bought|purchase[sd]|order(?:s|ed)|placed|made|sold) (?:\w+ )?$/i;
+const MAX_TYPICAL_TRIAL_DAYS = 95;
+const DEFAULT_CHARGE_TOPIC: TopicMatch = { topic: 'charge', strength: 0.1, isInherited: true };
 
-const recurs = ({ passage, periods, prices }: Facts, date: LabelledDate) =>
-  passage.anyWithin(periods, date, 12) || (prices.length > 0 && billedLength(date) !== undefined);
+const isBilledRange = ({ prices }: Facts, date: LabelledDate) =>
+  prices.length > 0 && billedLength(date) !== undefined;
 
-function support(facts: Facts, date: LabelledDate, { topic, strength }: About) {
-  const { passage, dates, prices, today } = facts;
+const isRecurring = (facts: Facts, date: LabelledDate) =>
+  facts.passage.anyWithin(facts.periods, date, 12) || isBilledRange(facts, date);
+
+const getDateScope = (facts: Facts, date: LabelledDate) =>
+  isBilledRange(facts, date) ? 'none' : getOffTopicScope(facts, date);
+
+/** Whether `date` is in the future and not explained by a delivery, an offer or another subject. */
+function isRelevant(facts: Facts, date: LabelledDate) {
+  const { passage, today } = facts;
+  const isFuture =
+    isToCome(date, today) ||
+    (date.date > today && isLabelled(date, 'ends', 'until', 'renew', 'charge'));
+  return (
+    isFuture &&
+    !isLabelled(date, 'elsewhere', 'delivery') &&
+    !hasOtherSubject(passage, date) &&
+    getDateScope(facts, date) !== 'paragraph'
+  );
+}
+
+/** Without any topic cue, a recurring date or a typed expiry defaults to a charge. */
+function findDateTopic(facts: Facts, date: LabelledDate): TopicMatch | undefined {
+  const { passage } = facts;
+  const isTypedExpiry =
+    passage.isTerse && date.isPrinted && /^(?:exp|run)/i.test(passage.textOf(date.label ?? date));
+  const hasDefault = isTypedExpiry || isRecurring(facts, date);
+  const match = findTopic(facts, date) ?? (hasDefault ? DEFAULT_CHARGE_TOPIC : undefined);
+  // A protection plan that "will be billed" is a subscription.
+  const isBilledWarranty =
+    match?.topic === 'warranty' && isLabelled(date, 'charge') && facts.periods.length > 0;
+  return isBilledWarranty ? { ...match, topic: 'charge' } : match;
+}
+
+function sumBonuses(
+  facts: Facts,
+  date: LabelledDate,
+  { topic, strength }: TopicMatch,
+  isOnlyRelevantDate: boolean,
+) {
+  const { passage, prices } = facts;
   const { label = date } = date;
   const isCharge = topic === 'charge';
-  const speaksOfPaying =
+  const mentionsPayment =
     prices.length > 0 && passage.count('charge', 'cancel', 'plan', 'service', 'card') > 1;
-  const isOnTopic = prominence(facts, topic) > 0 || (isCharge && speaksOfPaying);
-  const charged = prices.filter(({ amount }) => isCharge && amount > 0);
-  const besidePrice = passage.anyWithin(charged, date, isLabelled(date, 'charge') ? 12 : 6);
-  const isRecurring = isCharge && recurs(facts, date);
-  return weigh(SUPPORT, {
+  const isTextOnTopic = getProminence(facts, topic) > 0 || (isCharge && mentionsPayment);
+  const charges = prices.filter(({ amount }) => isCharge && amount > 0);
+  const isNearPrice = passage.anyWithin(charges, date, isLabelled(date, 'charge') ? 12 : 6);
+  return weigh(BONUSES, {
+    label: getLabelStrength(facts, date),
     topic: strength,
-    recurs: isRecurring,
-    recursWithNoTopic: isRecurring && strength < 0.75,
-    calledNext: /\b(?:next|first) (?:\w+ )?$/i.test(passage.leadUp(label)),
-    onlyDayToCome:
-      isOnTopic && dates.every((other) => other.date === date.date || !isToCome(other, today)),
-    besidePrice,
-    typedBesidePrice: besidePrice && passage.isTerse,
-    willBeCharged: isCharge && /^(?:be|we'll|will) /i.test(passage.textOf(label)),
+    recurringWithWeakTopic: isCharge && strength < 0.75 && isRecurring(facts, date),
+    onlyRelevantDate: isTextOnTopic && isOnlyRelevantDate,
+    nearPrice: isNearPrice,
+    typedNearPrice: isNearPrice && passage.isTerse,
+    futureTenseCharge: isCharge && /^(?:be|we'll|will) /i.test(passage.textOf(label)),
   });
 }
 
-function doubt(facts: Facts, date: LabelledDate, { topic }: About, isStated: boolean) {
-  const { passage, prices, today, hasLiveTrial } = facts;
+function sumPenalties(facts: Facts, date: LabelledDate, { topic }: TopicMatch) {
+  const { passage, today, hasLiveTrial } = facts;
   const { label = date, rangeStart } = date;
-  const isUntil = isLabelled(date, 'until');
-  const hasLittle =
-    prominence(facts, topic) === 0 || (topic === 'charge' && prices.length === 0 && !hasLiveTrial);
-  const isEnding = isLabelled(date, 'ends', 'renew') && !/due/i.test(passage.textOf(label));
-  return weigh(DOUBT, {
-    aboutSomethingElse: isAboutSomethingElse(passage, date),
-    rangeOfPurchases: rangeStart && passage.before(rangeStart, ['bought'], 3),
+  const isExpiry = isLabelled(date, 'ends', 'renew') && !/due/i.test(passage.textOf(label));
+  const offTopicScope = getDateScope(facts, date);
+  return weigh(PENALTIES, {
+    otherSubject: hasOtherSubject(passage, date),
+    offTopicSentence: offTopicScope === 'sentence',
+    offTopicParagraph: offTopicScope === 'paragraph',
+    offTopicText: offTopicScope === 'paragraph' && !isHeadlineTopic(facts, topic),
+    purchaseRange: rangeStart && PURCHASE_VERB.test(passage.leadUp(rangeStart)),
     nearOffer: passage.near(date, ['elsewhere', 'perk'], 8),
-    endsOffer: isUntil && passage.before(date, ['elsewhere', 'perk'], 8),
-    pitched: isPitched(passage, date),
-    inAside: isAside(passage, date),
-    guessedFromLittle: !isStated && !passage.isTerse && hasLittle,
-    superseded: passage.before(label, ['earlier'], 3),
-    untilWithNoSubject: isUntil && topic !== 'return' && !passage.before(date, TOPIC_CUES, 20),
+    offerExpiry: isLabelled(date, 'until') && passage.before(date, ['elsewhere', 'perk'], 8),
+    promotional: isPitched(passage, date),
+    inFooter: isAside(passage, date),
+    superseded: passage.before(label, ['earlier'], 4) && !/current/i.test(passage.leadUp(label)),
+    distantForTrial:
+      hasLiveTrial &&
+      topic === 'charge' &&
+      daysBetween(today, date.date) > MAX_TYPICAL_TRIAL_DAYS &&
+      !passage.near(date, ['trial', 'free'], 16) &&
+      !/\bfirst (?:\w+ )?$/i.test(passage.leadUp(label)),
+    unlabelledReturn:
+      topic === 'return' &&
+      !passage.isTerse &&
+      !date.label &&
+      !rangeStart &&
+      !passage.before(date, ['return', 'refund'], 6),
     relativeInProse: !date.isPrinted && !passage.isTerse,
-    today: date.date === today,
-    todayWithNoEnding: date.date === today && !isEnding,
+    todayWithoutExpiry: date.date === today && !isExpiry,
   });
 }
 
-/** Weighs a day that the text names as the deadline. */
-export function dateCandidate(facts: Facts, date: LabelledDate): Candidate | null {
-  const { passage } = facts;
-  const firmness = firmnessOf(facts, date);
-  if (firmness === 0) return null;
-  // Whatever a typed line says will expire has to be renewed.
-  const expires =
-    passage.isTerse && date.isPrinted && /^(?:exp|run)/i.test(passage.textOf(date.label ?? date));
-  const about = topicAround(facts, date) ?? ((expires || recurs(facts, date)) && WEAKLY_A_CHARGE);
-  if (!about) return null;
-
-  const isStated = firmness > FIRMNESS.besideTopic;
-  return {
-    words: date,
-    cue: date.rangeStart ?? date.label,
-    date: date.date,
-    topic: about.topic,
-    score:
-      3 * firmness +
-      support(facts, date, about) +
-      doubt(facts, date, about, isStated) +
-      textDoubt(facts, about.topic),
-    source: about.topic === 'charge' && isCancelBy(facts, date) ? 'cancel-by' : 'date',
-    start: date.rangeStart?.pastDate,
-    isStated,
-  };
+/** Scores each date in the text as a possible deadline. */
+export function buildDateCandidates(facts: Facts): Candidate[] {
+  const relevantDates = new Set(
+    facts.dates.filter((date) => isRelevant(facts, date)).map(({ date }) => date),
+  );
+  return facts.dates.flatMap((date): Candidate | [] => {
+    const labelStrength = getLabelStrength(facts, date);
+    const match = labelStrength > 0 && findDateTopic(facts, date);
+    if (!match) return [];
+    const isOnlyRelevantDate = relevantDates.size === 1 && relevantDates.has(date.date);
+    return {
+      words: date,
+      cue: date.rangeStart ?? date.label,
+      date: date.date,
+      topic: match.topic,
+      score:
+        sumBonuses(facts, date, match, isOnlyRelevantDate) +
+        sumPenalties(facts, date, match) +
+        getTextPenalty(facts, match.topic),
+      source: match.topic === 'charge' && isCancelBy(facts, date) ? 'cancel-by' : 'date',
+      start: date.rangeStart?.pastDate,
+      isStated: labelStrength > LABEL_STRENGTH.nearTopic,
+      isBilling: isLabelled(date, 'charge', 'renew'),
+      isTopicInherited: match.isInherited && !isRecurring(facts, date),
+      isOffTopic: getDateScope(facts, date) !== 'none',
+    };
+  });
 }

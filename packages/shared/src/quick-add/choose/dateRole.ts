@@ -6,13 +6,13 @@ import type { Passage } from '../words/passage';
 import type { Cue } from '../words/vocabulary';
 import { TOPIC_CUES } from './topic';
 
-/** How firmly each kind of wording makes a date a deadline. "Ends May 3" is 1. */
-export const FIRMNESS = {
+/** Evidence that a date is a deadline, by its wording. "Ends May 3" is 1. */
+export const LABEL_STRENGTH = {
   rangeEnd: 0.7,
   rangeStart: 0.6,
   planStart: 0.55,
-  besideTopic: 0.5,
-  unexplained: 0.35,
+  nearTopic: 0.5,
+  unlabelled: 0.35,
 };
 
 /** A plan that starts later is charged then: "$9 a month from May 3". */
@@ -28,29 +28,46 @@ function startsPaidPlan({ passage, periods, hasLiveTrial }: Facts, date: Labelle
   );
 }
 
-export function firmnessOf(facts: Facts, date: LabelledDate): number {
+/** In "you began a trial on Monday", the weekday belongs to the past-tense verb of its clause. */
+function isPastWeekday(passage: Passage, date: LabelledDate) {
+  const { label, isPrinted, first } = date;
+  const isSameClause = label?.steps === first - (label?.last ?? 0);
+  return (
+    !isPrinted && isLabelled(date, 'bought') && isSameClause && / on $/.test(passage.leadUp(date))
+  );
+}
+
+/** An unlabelled "5/8" before a noun is a size. */
+const isFraction = (passage: Passage, date: LabelledDate) =>
+  !date.label &&
+  /^\d\/(?:2|4|8|16)$/.test(passage.textOf(date)) &&
+  passage.precedesUnknownWord(date);
+
+export function getLabelStrength(facts: Facts, date: LabelledDate): number {
   const { passage, periods, today } = facts;
   const steps = date.label?.steps ?? Infinity;
   // A term that is yet to begin is charged on its first day, and one under way on its last.
   const isBilled = passage.count('renew', 'subscription') > 0;
-  if (date.rangeStart) return isBilled && date.rangeStart.pastDate > today ? 0 : FIRMNESS.rangeEnd;
-  if (date.opensRange) return isBilled && isToCome(date, today) ? FIRMNESS.rangeStart : 0;
+  if (date.rangeStart)
+    return isBilled && date.rangeStart.pastDate > today ? 0 : LABEL_STRENGTH.rangeEnd;
+  if (date.opensRange) return isBilled && isToCome(date, today) ? LABEL_STRENGTH.rangeStart : 0;
   if (isLabelled(date, 'ends', 'until', 'renew', 'charge', 'cancel')) {
     // In a table, the other cells come between a date and its heading.
     const isCell = /(?:\n|\| | {2})$/.test(passage.leadUp(date));
     return closeness(Math.min(steps, isCell ? 4 : 3 + steps / 3));
   }
-  if (!isToCome(date, today)) return 0;
-  if (startsPaidPlan(facts, date)) return FIRMNESS.planStart;
+  if (!isToCome(date, today) || isPastWeekday(passage, date)) return 0;
+  if (isFraction(passage, date)) return 0;
+  if (startsPaidPlan(facts, date)) return LABEL_STRENGTH.planStart;
 
   // No verb that the reader knows, as in "Returns: May 3" or "gym 30 monthly on the 3rd".
   const topic = passage.before(date, TOPIC_CUES, passage.isTerse || date.isPrinted ? 12 : 3);
   if (topic ? topic.steps < steps : steps > 4 && passage.anyWithin(periods, date, 4))
-    return FIRMNESS.besideTopic;
-  return steps > 7 && (date.isPrinted || date.first < 25) ? FIRMNESS.unexplained : 0;
+    return LABEL_STRENGTH.nearTopic;
+  return steps > 7 && (date.isPrinted || date.first < 25) ? LABEL_STRENGTH.unlabelled : 0;
 }
 
-function subjectOf(passage: Passage, date: LabelledDate) {
+function findDateSubject(passage: Passage, date: LabelledDate) {
   const cues: Cue[] = [
     'elsewhere',
     'perk',
@@ -59,15 +76,26 @@ function subjectOf(passage: Passage, date: LabelledDate) {
     ...TOPIC_CUES,
   ];
   // "Spring sale. Ends May 20" takes its subject from the sentence before.
-  const opening = [0, 1, 2]
+  const sentenceStart = [0, 1, 2]
     .map((back) => wordAt(date.first - back))
     .find(({ first }) => /[.!?] $/.test(passage.between(first - 1, first)));
-  return passage.before(date, cues, 9) ?? (opening && passage.nextDoor(opening, cues, 30));
+  const isElliptical = sentenceStart && !passage.after(date, TOPIC_CUES, 4);
+  return (
+    passage.before(date, cues, 9) ??
+    (isElliptical ? passage.nextDoor(sentenceStart, cues, 30) : undefined)
+  );
 }
 
 /** Whether a voucher, a parcel or a card is named nearer to the date than any deadline is. */
-export function isAboutSomethingElse(passage: Passage, date: LabelledDate): boolean {
-  const subject = subjectOf(passage, date);
+export function hasOtherSubject(passage: Passage, date: LabelledDate): boolean {
+  // "The newsletter comes out on May 3" has a billing verb with another subject.
+  if (date.label && isLabelled(date, 'charge') && passage.before(date.label, ['elsewhere'], 1))
+    return true;
+  // In "your return must arrive by May 3", the delivery is that of the return.
+  const returnCue = passage.before(date, ['return'], 9);
+  if (returnCue && /\byour $/i.test(passage.leadUp(returnCue)) && isLabelled(date, 'until', 'ends'))
+    return false;
+  const subject = findDateSubject(passage, date);
   if (!subject || subject.meanings.some((cue) => TOPIC_CUES.includes(cue))) return false;
   if (!date.label || !isLabelled(date, 'ends', 'until')) return true;
   // "The offer ends May 3, then it's $25" is about the plan after all.

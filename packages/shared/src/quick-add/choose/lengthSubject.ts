@@ -31,7 +31,7 @@ function isTerm({ passage, prices }: Facts, length: LengthMention) {
   const paid = prices.filter(({ amount, first }) => amount > TOKEN_PRICE && first < length.first);
   const subject =
     passage.after(length, SUBJECTS_OR_FREE, 2) ?? passage.before(length, SUBJECTS_OR_FREE, 4);
-  return subject !== undefined || !passage.anyWithin(paid, length, 3);
+  return subject !== undefined || !passage.anyWithin(paid, length, 6);
 }
 
 /** "$0 for 30 days" says free without the word. */
@@ -40,6 +40,21 @@ function zeroPrice({ passage, prices }: Facts, term: Span): Sighting | undefined
     .filter((price) => price.amount === 0 && passage.steps(price, term) <= 5)
     .find((price) => price.first < term.first || /for \W$/.test(passage.leadUp(price)));
   return zero && { first: zero.first, last: zero.last, meanings: ['free'], steps: 2 };
+}
+
+/** In "$1 for 3 months, then $11", the full price is first charged when `term` ends. */
+function findIntroductoryPriceCue({ passage, prices }: Facts, term: Span): Sighting | undefined {
+  const cue = passage.after(term, ['later'], 2);
+  const precedesPrice =
+    cue && prices.some((price) => price.first > cue.last && passage.steps(cue, price) <= 3);
+  return precedesPrice ? cue : undefined;
+}
+
+/** A guarantee counted in days is a return window if its sentence offers a return or a refund. */
+function findMoneyBackCue(passage: Passage, term: LengthMention): Sighting | undefined {
+  const isGuarantee =
+    term.length.unit === 'days' && /^\s(?:\w+\s)?guarantee/i.test(passage.sequel(term));
+  return isGuarantee ? passage.near(term, ['return', 'refund'], 12) : undefined;
 }
 
 /** A text's only length is its topic's, however far apart they are: "Warranty … Term: 5 years". */
@@ -60,19 +75,23 @@ function textTopic(facts: Facts, term: LengthMention): Sighting | undefined {
 }
 
 /** The cue that says whether a length is that of a trial, a return window or a warranty. */
-export function subjectOf(facts: Facts, term: LengthMention): Sighting | undefined {
+export function findLengthSubject(facts: Facts, term: LengthMention): Sighting | undefined {
   const { passage, hasLiveTrial } = facts;
   if (!isTerm(facts, term)) return undefined;
   const cues = hasLiveTrial ? SUBJECTS_OR_FREE : SUBJECTS;
-  const isOwnersTime = isAllowance(passage, term) && !isSendersOwn(passage, term);
+  const answersQuestion = /\?\s$/.test(passage.leadUp(term));
+  const appliesToOwner =
+    answersQuestion || (isAllowance(passage, term) && !isSendersOwn(passage, term));
   return (
     (hasLiveTrial ? zeroPrice(facts, term) : undefined) ??
+    findMoneyBackCue(passage, term) ??
     // The cue may be inside the length, as in "free week".
     passage.before(wordAt(term.last), cues, 1) ??
     passage.near(term, cues, 6) ??
     passage.near(term, SUBJECTS, 16) ??
+    findIntroductoryPriceCue(facts, term) ??
     // "Need to return it? You have 30 days."
-    (isOwnersTime ? passage.nextDoor(term, KINDS, 28) : undefined) ??
+    (appliesToOwner ? passage.nextDoor(term, KINDS, 28) : undefined) ??
     textTopic(facts, term)
   );
 }

@@ -1,15 +1,18 @@
 import { best, closeness, weigh } from '../best';
 import type { Facts } from '../find/facts';
+import { describesProduct } from '../find/stance';
 import type { Span } from '../words/layout';
 import type { Cue } from '../words/vocabulary';
 
 /** Trials and renewals share their wording, so they are one topic until the whole text is weighed. */
 export type Topic = 'charge' | 'return' | 'warranty';
 
-export interface About {
+export interface TopicMatch {
   topic: Topic;
   /** Over 1 when a sure cue is right there. */
   strength: number;
+  /** True if no cue in the span's own sentence names the topic. */
+  isInherited: boolean;
 }
 
 /** Cues that settle a topic, and cues that only lean towards it. */
@@ -21,6 +24,7 @@ const CUES: Record<Topic, { sure: Cue[]; leaning: Cue[] }> = {
   return: { sure: ['return'], leaning: ['refund'] },
   warranty: { sure: ['warranty'], leaning: ['cover'] },
 };
+const HEADLINE_WORD_COUNT = 12;
 const TOPICS = Object.keys(CUES) as Topic[];
 
 const cuesOf = (topic: Topic) => [...CUES[topic].sure, ...CUES[topic].leaning];
@@ -31,62 +35,71 @@ const mentionsOf = ({ passage, hasLiveTrial, hasRecurringPrice }: Facts, topic: 
   passage.count(...CUES[topic].sure) ||
   Number(topic === 'charge' && (hasLiveTrial || hasRecurringPrice));
 
+/** Whether the heading or first clause of the text names `topic`. */
+export const isHeadlineTopic = ({ passage }: Facts, topic: Topic): boolean =>
+  CUES[topic].sure.some((cue) => (passage.all(cue)[0]?.first ?? Infinity) < HEADLINE_WORD_COUNT);
+
 /** How much the whole text is about a topic, from 0 to 0.6. Its opening words count most. */
-export function prominence(facts: Facts, topic: Topic): number {
+export function getProminence(facts: Facts, topic: Topic): number {
   const mentions = mentionsOf(facts, topic);
-  const opensText = CUES[topic].sure.some(
-    (cue) => (facts.passage.all(cue)[0]?.first ?? Infinity) < 12,
+  return (
+    mentions && 0.25 + 0.04 * Math.min(mentions, 5) + (isHeadlineTopic(facts, topic) ? 0.15 : 0)
   );
-  return mentions && 0.25 + 0.04 * Math.min(mentions, 5) + (opensText ? 0.15 : 0);
 }
 
 export const topicOfCues = (cues: readonly Cue[]): Topic =>
   TOPICS.find((topic) => cues.some((cue) => cuesOf(topic).includes(cue))) ?? 'charge';
 
-/** What the words around a span are about. */
-export function topicAround(facts: Facts, span: Span): About | undefined {
+/** Finds the strongest topic for `span`, from the cues near it and in the whole text. */
+export function findTopic(facts: Facts, span: Span): TopicMatch | undefined {
   const { passage } = facts;
-  const pull = (cues: Cue[]) =>
+  const getProximity = (cues: Cue[]) =>
     Math.max(
       closeness(passage.before(span, cues, 30)?.steps),
       0.7 * closeness(passage.after(span, cues, 15)?.steps),
     );
-  const votes = TOPICS.map((topic) => {
+  const nearestFree = passage.near(span, ['free'], 30);
+  const isFreeProduct = nearestFree && describesProduct(passage, nearestFree);
+  const matches = TOPICS.map((topic) => {
     const { sure, leaning } = CUES[topic];
-    const free = topic === 'charge' && facts.hasLiveTrial ? 0.8 * pull(['free']) : 0;
+    const free =
+      topic === 'charge' && facts.hasLiveTrial && !isFreeProduct ? 0.8 * getProximity(['free']) : 0;
+    const localStrength = Math.max(getProximity(sure), free, 0.5 * getProximity(leaning));
     return {
       topic,
-      strength: Math.max(pull(sure), free, 0.5 * pull(leaning)) + prominence(facts, topic),
+      strength: localStrength + getProminence(facts, topic),
+      isInherited: localStrength === 0,
     };
   });
-  return best(votes, ({ strength }) => strength, 0);
+  return best(matches, ({ strength }) => strength, 0);
 }
 
-const DOUBT = {
-  advert: -3,
+const TEXT_PENALTIES = {
+  advert: -5,
   // A jury's trial, a return flight.
-  otherSense: -3.5,
+  unrelatedDomain: -3.5,
   // A subscription's refund terms.
-  smallPrint: -1.5,
-  alreadyRefunded: -2,
+  secondaryTerms: -1.5,
+  alreadyRefunded: -3,
   noRefunds: -1,
 };
 
-/** What counts against every date of a topic in this text. */
-export function textDoubt(facts: Facts, topic: Topic): number {
-  const { passage, periods, hasLiveTrial, hasRecurringPrice } = facts;
+/** Sums the penalties that apply to every candidate of `topic` in the text. */
+export function getTextPenalty(facts: Facts, topic: Topic): number {
+  const { passage, hasLiveTrial, hasRecurringPrice } = facts;
   const mentions = mentionsOf(facts, topic);
-  const isPlainlyOurs =
-    mentions > 1 ||
-    periods.length > 0 ||
+  const isUnambiguous =
+    (mentions > 1 && mentions > passage.count('unrelated')) ||
+    hasRecurringPrice ||
+    (topic === 'return' && passage.count('bought') > 0) ||
     passage.count('subscription', 'renew', 'warranty', 'refund') > 0;
   const chargeMentions = mentionsOf(facts, 'charge') + Number(hasLiveTrial && hasRecurringPrice);
-  const isDenied = (span: Span) => /\bno $/i.test(passage.leadUp(span));
-  return weigh(DOUBT, {
+  const isNegated = (span: Span) => /\bno $/i.test(passage.leadUp(span));
+  return weigh(TEXT_PENALTIES, {
     advert: facts.isAdvert,
-    otherSense: passage.count('unrelated') > 0 && !isPlainlyOurs,
-    smallPrint: topic !== 'charge' && chargeMentions > mentions,
+    unrelatedDomain: passage.all('unrelated').some(({ first }) => first < 30) && !isUnambiguous,
+    secondaryTerms: topic !== 'charge' && chargeMentions > mentions,
     alreadyRefunded: topic === 'return' && (facts.isRefunded || facts.isCancelled),
-    noRefunds: topic === 'return' && mentions === 0 && passage.all('refund').every(isDenied),
+    noRefunds: topic === 'return' && mentions === 0 && passage.all('refund').every(isNegated),
   });
 }

@@ -1,8 +1,6 @@
-import { toCents } from '../../money';
 import { best, weigh } from '../best';
 import type { Facts } from '../find/facts';
-import { isPitched } from '../find/pitch';
-import type { Price } from '../find/prices';
+import { isSumOfPreviousTwo, type Price } from '../find/prices';
 import type { Passage } from '../words/passage';
 import { columnLabels } from './columns';
 
@@ -11,13 +9,10 @@ const WEIGHTS = {
   paid: 2,
   part: -3,
   subtotalPlusTax: 1.5,
-  cashLessChange: 2,
-  addsUpToAnother: -2,
   repeated: 1.5,
   largest: 1,
   only: 2,
   perkOrFee: -3.5,
-  pitched: -2,
 };
 
 function labelBefore(passage: Passage, price: Price, previous: Price | undefined) {
@@ -32,28 +27,23 @@ function labelBefore(passage: Passage, price: Price, previous: Price | undefined
 
 /** What a purchase cost in all, by its label and by the receipt's own arithmetic. */
 export function chooseTotal({ passage, prices }: Facts): Price | undefined {
-  const inColumns = columnLabels(passage, prices);
-  const cents = prices.map(({ amount }) => toCents(amount));
-  const largest = Math.max(...cents);
+  const labelsByPrice = columnLabels(passage, prices);
+  const maxAmount = Math.max(...prices.map(({ amount }) => amount));
 
-  function score(price: Price, index: number) {
+  function scorePrice(price: Price, index: number) {
     if (price.amount === 0) return -Infinity;
-    const at = (offset: number) => cents[index + offset] ?? NaN;
-    const label = inColumns.get(price) ?? labelBefore(passage, price, prices[index - 1]);
+    const label = labelsByPrice.get(price) ?? labelBefore(passage, price, prices[index - 1]);
     return weigh(WEIGHTS, {
       total: label.includes('total'),
       paid: label.includes('tender') || label.includes('paid'),
       part: label.includes('part') || label.includes('earlier'),
-      subtotalPlusTax: at(0) === at(-2) + at(-1),
-      cashLessChange: at(0) === at(1) - at(2),
-      addsUpToAnother: at(1) > 0 && at(0) + at(1) === at(2),
-      repeated: at(0) === at(1),
-      largest: at(0) === largest,
+      subtotalPlusTax: isSumOfPreviousTwo(prices, index),
+      repeated: price.amount === prices[index + 1]?.amount,
+      largest: price.amount === maxAmount,
       only: prices.length === 1,
       perkOrFee:
         passage.after(price, ['perk'], 1) ?? /^ (?:[a-z]+ )?fee/.test(passage.sequel(price)),
-      pitched: isPitched(passage, price),
     });
   }
-  return best(prices, score, -0.5);
+  return best(prices, scorePrice, -0.5);
 }

@@ -1,6 +1,6 @@
 import type { IsoDate } from '../../calendar';
 import { Passage } from '../words/passage';
-import { tidy } from '../words/tidy';
+import { normalizeText } from '../words/tidy';
 import { findDates } from './dates';
 import { findLengths } from './lengths';
 import { findPeriods } from './periods';
@@ -18,7 +18,7 @@ export type Facts = ReturnType<typeof findFacts>;
 
 /** Everything that the text mentions, before any of it is chosen. */
 export function findFacts(text: string, { today, locale, currency }: TextContext) {
-  const passage = new Passage(tidy(text));
+  const passage = new Passage(normalizeText(text));
   const lengths = findLengths(passage);
   const { dates, written } = findDates(passage, lengths, today, locale);
   const prices = findPrices(passage, [...dates, ...lengths], currency);

@@ -1,5 +1,5 @@
 import type { Length, Unit } from '../../calendar';
-import type { Span } from '../words/layout';
+import { wordAt, type Span } from '../words/layout';
 import type { Passage } from '../words/passage';
 import { wordSet, wordTable } from '../words/wordTable';
 
@@ -21,7 +21,7 @@ const FILLERS = wordSet('calendar full more whole free extra clear business work
 
 export const UNIT_WORDS = wordTable<Length>({
   'hour hours hr hrs h': { count: 1 / 24, unit: 'days' },
-  "day days day's night nights d": { count: 1, unit: 'days' },
+  "day days day's davs night nights d": { count: 1, unit: 'days' },
   "week weeks week's wk wks w": { count: 1, unit: 'weeks' },
   "fortnight fortnight's": { count: 2, unit: 'weeks' },
   "month months month's mo mos mth mths mnth m": { count: 1, unit: 'months' },
@@ -29,17 +29,25 @@ export const UNIT_WORDS = wordTable<Length>({
   "year years year's yr yrs y annum": { count: 1, unit: 'years' },
 });
 
+const COUNT_AFTER_UNIT = /^(?:\):?|( left| remaining):)\s+([1-9]\d{0,2})(?![.,/:-]?\d)/i;
+
 const LONGEST: Record<Unit, number> = { days: 4000, weeks: 520, months: 600, years: 50 };
 
 const USES: [use: Use, side: 'leadUp' | 'sequel', pattern: RegExp][] = [
+  ['ahead', 'leadUp', /\b(?:still (?:got|have)|are (?:just|only)) $/i],
   ['notice', 'sequel', /^'?\s(?:before|prior|ahead|early|in advance|(?:\w+ )?notice)/i],
   ['notice', 'leadUp', /notice(?: period)?(?: of| is|:)?\s+$/i],
   ['wait', 'leadUp', /(?:^|\s)\d\d? ?(?:-|to) ?$/],
+  [
+    'wait',
+    'leadUp',
+    /\b(?:takes|(?:refunds|can|may|will|usually) take|allow) (?:up to |about )?$/i,
+  ],
   ['wait', 'sequel', /^ (?:(?:a|per) (?:day|week|year)|old|fitness|support|delivery|shipping)/i],
-  ['ago', 'sequel', /^ ago/i],
-  ['ahead', 'sequel', /^\s(?:left|remain|to go|away|from now)/i],
-  ['ahead', 'leadUp', /\b(?:in(?: just| only| about)?|left:|remaining:)\s+$/i],
   ['period', 'leadUp', /(?:\b(?:every|each|per)\s|\/ ?)$/i],
+  ['ago', 'sequel', /^ ago/i],
+  ['ahead', 'sequel', /^\s(?:left|remain|to go|away|from now|until)/i],
+  ['ahead', 'leadUp', /\b(?:in(?: just| only| about)?|left:|remaining:)\s+$/i],
 ];
 
 const numberIn = (word: string) =>
@@ -77,9 +85,29 @@ function purposeOf(passage: Passage, span: Span): Use {
   return use ?? (/ more /i.test(words) ? 'ahead' : 'term');
 }
 
+/** A duration whose unit is in its label: "Warranty (months): 24", "Days remaining: 14". */
+function parseLabelledLength(
+  passage: Passage,
+  unitIndex: number,
+  unit: Unit,
+): LengthMention | null {
+  const { start, end, lower } = passage.word(unitIndex);
+  const match = lower.endsWith('s') && COUNT_AFTER_UNIT.exec(passage.sequel(wordAt(unitIndex)));
+  if (!match || numberIn(passage.word(unitIndex - 1).lower) !== undefined) return null;
+  const count = Number(match[2]);
+  if (count > LONGEST[unit]) return null;
+  return {
+    ...passage.spanOf(start, end + match[0].length),
+    length: { count, unit },
+    use: match[1] ? 'ahead' : 'term',
+  };
+}
+
 /** Every stretch of time in the text: "30-day", "two weeks", "48 hours", "1yr". */
 export function findLengths(passage: Passage): LengthMention[] {
   return passage.where(UNIT_WORDS).flatMap(({ last, value: size }) => {
+    const labelled = size.count === 1 && parseLabelledLength(passage, last, size.unit);
+    if (labelled) return labelled;
     const unitWord = passage.word(last);
     const previous = passage.word(last - 1);
     const number =

@@ -44,14 +44,17 @@ function currencyAround(passage: Passage, span: Span, phoneCurrency: string) {
 
 /** In a typed line, a whole number is part of the name ("Office 365") until the line moves on. */
 function isTypedPrice(passage: Passage, span: Span, taken: Span[]) {
-  const [leadUp, sequel] = [passage.leadUp(span), passage.sequel(span)];
-  if (!/[ (]$/.test(leadUp) || /^[a-z]/i.test(sequel)) return false;
-  if (/^(?:\/[a-z]| (?:a|per) | (?:month|year|week)ly| annual)/i.test(sequel)) return true;
-  if (/\b(?:then|for|paid|cost|costs) $/i.test(leadUp) || passage.textOf(span).includes(','))
+  const [prefix, suffix] = [passage.leadUp(span), passage.sequel(span)];
+  if (!/[ (]$/.test(prefix) || /^[a-z]/i.test(suffix)) return false;
+  if (/^(?:\/[a-z]| (?:a|per) | (?:month|year|week)ly| annual)/i.test(suffix)) return true;
+  if (
+    /\b(?:then|for|paid|cost|costs|fee|price|rent|total) $/i.test(prefix) ||
+    passage.textOf(span).includes(',')
+  )
     return true;
   const earlier = taken.filter(({ last }) => last < span.first);
-  const standsApart = /^(?:$|,)/.test(sequel) || passage.cuesAt(span.first - 1).length > 0;
-  return !/^ pm/i.test(sequel) && passage.anyWithin(earlier, span, standsApart ? Infinity : 2);
+  const isDelimited = /^(?:$|,)/.test(suffix) || passage.cuesAt(span.first - 1).length > 0;
+  return !/^ pm/i.test(suffix) && passage.anyWithin(earlier, span, isDelimited ? Infinity : 2);
 }
 
 function priceAt(passage: Passage, span: Span, taken: Span[], phoneCurrency: string): Price | [] {
@@ -72,6 +75,12 @@ function priceAt(passage: Passage, span: Span, taken: Span[], phoneCurrency: str
   const amount = parseDecimal(text, '');
   if (amount === null || amount > LIMITS.amount || fromCents(toCents(amount)) !== amount) return [];
   return taken.some((other) => overlap(span, other)) ? [] : { ...span, amount, currency };
+}
+
+/** Whether `prices[index]` equals the sum of the two prices before it. */
+export function isSumOfPreviousTwo(prices: Price[], index: number): boolean {
+  const getCents = (offset: number) => toCents(prices[index + offset]?.amount ?? NaN);
+  return getCents(0) === getCents(-1) + getCents(-2);
 }
 
 /** The sums of money in the text. `taken` holds the numbers known to be dates or lengths. */

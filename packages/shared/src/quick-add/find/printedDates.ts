@@ -1,5 +1,5 @@
 import { en } from 'chrono-node';
-import { addDays, dateFromParts, yearOf, type IsoDate } from '../../calendar';
+import { addDays, addMonths, dateFromParts, yearOf, type IsoDate } from '../../calendar';
 import { dateOrderOf } from '../../dateOrder';
 import type { Span } from '../words/layout';
 import type { Passage } from '../words/passage';
@@ -31,16 +31,20 @@ export function findPrintedDates(
   const nearYears = [-1, 0, 1].map((step) => yearOf(today) + step);
   const recently = addDays(today, -RECENT_DAYS);
 
-  return findDateStretches(passage, lengths, today, order).flatMap(({ text, ...span }) => {
-    const parsed = chrono.parse(text, IN_A_LEAP_YEAR)[0]?.start;
-    // What chrono only implies depends on the process's time zone.
-    const [year, month = 0, day = 0] = (['year', 'month', 'day'] as const).map((part) =>
-      parsed?.isCertain(part) ? (parsed.get(part) ?? 0) : 0,
-    );
-    const days = (year ? [year] : nearYears).flatMap((one) => dateFromParts(one, month, day) ?? []);
-    const date = days.find((one) => one >= recently) ?? days[0];
-    if (!date) return [];
-    const pastDate = days.filter((one) => one <= today).at(-1) ?? date;
-    return { ...span, date, pastDate, isPrinted: true };
-  });
+  return findDateStretches(passage, lengths, today, order).flatMap(
+    ({ text, isMonthEnd, ...span }) => {
+      const parsed = chrono.parse(text, IN_A_LEAP_YEAR)[0]?.start;
+      // What chrono only implies depends on the process's time zone.
+      const [year, month = 0, day = 0] = (['year', 'month', 'day'] as const).map((part) =>
+        parsed?.isCertain(part) ? (parsed.get(part) ?? 0) : 0,
+      );
+      const candidates = (year ? [year] : nearYears)
+        .flatMap((candidateYear) => dateFromParts(candidateYear, month, day) ?? [])
+        .map((candidate) => (isMonthEnd ? addMonths(candidate, 0, 31) : candidate));
+      const date = candidates.find((candidate) => candidate >= recently) ?? candidates[0];
+      if (!date) return [];
+      const pastDate = candidates.filter((candidate) => candidate <= today).at(-1) ?? date;
+      return { ...span, date, pastDate, isPrinted: true };
+    },
+  );
 }

@@ -1,5 +1,4 @@
 import { addDays, addLength, addMonths, type IsoDate, type Length } from '../../calendar';
-import { COMMON_WORDS } from '../words/commonWords';
 import type { Span } from '../words/layout';
 import type { Passage } from '../words/passage';
 import { wordTable } from '../words/wordTable';
@@ -7,7 +6,11 @@ import { UNIT_WORDS, type LengthMention } from './lengths';
 import type { DateMention } from './printedDates';
 
 // Chrono would count these in the process's zone, which Hermes lets go stale.
-const DAYS_AWAY = wordTable({ 'yesterday night': -1, 'today tonight': 0, 'tomorrow tmrw tmr': 1 });
+const DAYS_AWAY = wordTable({
+  'yesterday yday night': -1,
+  'today tonight': 0,
+  'tomorrow tmrw tmr tomoz': 1,
+});
 const WEEKDAYS = wordTable({
   'sun sunday': 0,
   'mon monday': 1,
@@ -20,6 +23,8 @@ const WEEKDAYS = wordTable({
 const DIRECTIONS = wordTable({ last: -1, next: 1 });
 const DAY_OF_MONTH =
   /\b(?:(\d\d?)(?:st|nd|rd|th|ST|ND|RD|TH)\b|(first|end|last day)(?= of (?:the |this |each |every |next )?month))/g;
+
+const PRICE_OR_PERIOD_SUFFIX = /(?:\.\d\d|[$£€₹]\d+|monthly|\/mo),? $/i;
 
 const mention = ({ first, last }: Span, date: IsoDate, pastDate = date): DateMention => ({
   first,
@@ -48,13 +53,7 @@ function isInName(passage: Passage, span: Span) {
   const lead = passage.word(span.first - 1).lower;
   if (/^(?:on|this|next|last|every)$/.test(lead) || passage.before(span, ['ends', 'until'], 1))
     return false;
-  const { lower, joined } = passage.word(span.last + 1);
-  const namesThing =
-    joined &&
-    /^[a-z]/.test(lower) &&
-    !COMMON_WORDS.has(lower) &&
-    passage.cuesAt(span.last + 1).length === 0;
-  return namesThing || /^(?:black|cyber|good|easter)$/.test(lead);
+  return passage.precedesUnknownWord(span) || /^(?:black|cyber|good|easter)$/.test(lead);
 }
 
 function weekdays(passage: Passage, from: IsoDate) {
@@ -74,20 +73,21 @@ function weekdays(passage: Passage, from: IsoDate) {
     });
 }
 
-function daysOfMonth(passage: Passage, from: IsoDate) {
+function findDaysOfMonth(passage: Passage, from: IsoDate) {
   return passage.matches(DAY_OF_MONTH).flatMap((span) => {
-    const sequel = passage.sequel(span);
+    const suffix = passage.sequel(span);
     const isDay =
       /(?:\b(?:the|on|every)|day,?) $/i.test(passage.leadUp(span)) ||
       passage.before(span, ['ends', 'until', 'renew', 'charge', 'bought'], 1) ||
-      /^ (?:of (?:\w+ )?|each |every )month/i.test(sequel);
+      (passage.isTerse && suffix === '' && PRICE_OR_PERIOD_SUFFIX.test(passage.leadUp(span))) ||
+      /^ (?:of (?:\w+ )?|each |every )month/i.test(suffix);
     if (
       !isDay ||
-      /^ (?:floor|st|street|ave|gen|year|month|time|anniversary|birthday)\b/i.test(sequel)
+      /^ (?:floor|st|street|ave|gen|year|month|time|anniversary|birthday)\b/i.test(suffix)
     )
       return [];
     const day = span.match[2] === 'first' ? 1 : Number(span.match[1] ?? 31);
-    const months = addMonths(from, 0, day) < from || /^ (?:of )?next month/i.test(sequel) ? 1 : 0;
+    const months = addMonths(from, 0, day) < from || /^ (?:of )?next month/i.test(suffix) ? 1 : 0;
     const date = addMonths(from, months, day);
     return day >= 1 && day <= 31
       ? mention(span, date, date === from ? from : addMonths(from, months - 1, day))
@@ -104,7 +104,7 @@ export function findRelativeDates(
   return [
     ...nearDays(passage, from),
     ...weekdays(passage, from),
-    ...daysOfMonth(passage, from),
+    ...findDaysOfMonth(passage, from),
     ...lengths
       .filter(({ use }) => use === 'ahead' || use === 'ago')
       .map((span) => mention(span, moved(from, span.length, span.use === 'ago' ? -1 : 1))),

@@ -2,27 +2,21 @@ import { best, weigh } from '../best';
 import type { Facts } from '../find/facts';
 import type { Passage } from '../words/passage';
 import { findNameRuns, type NameRun } from './nameRuns';
-import { nameDoubts, senderSigns } from './nameSigns';
+import { createPenaltyScorer, createSenderScorer } from './nameSigns';
 import { TIERS } from './nameVocabulary';
 import { dearestItem, labelledProduct } from './product';
 import { typedName } from './typedName';
 
-const THING = { owned: 2, labelled: 4, knownService: 1.5, headsPurchase: 1.5 };
+const PRODUCT_WEIGHTS = { owned: 2, labelled: 4, knownService: 1.5 };
 
-/** Signs that a name is the thing that was bought or joined. */
-function thingSigns(passage: Passage, run: NameRun, isPurchase: boolean) {
-  const leadUp = passage.leadUp(run);
+/** Scores the evidence that `run` names the product that was bought or joined. */
+function scoreProductName(passage: Passage, run: NameRun, isPurchase: boolean) {
+  const prefix = passage.leadUp(run);
   const isEarly = run.first < 30;
-  return weigh(THING, {
-    owned: run.first < 50 && /\b(?:your(?: new)?|free|trial of|subscription to) $/i.test(leadUp),
-    labelled: /(?:^|\n)(?:App|App Store|Subscription|Service|Item\s+Price):?\s+$/i.test(leadUp),
+  return weigh(PRODUCT_WEIGHTS, {
+    owned: run.first < 50 && /\b(?:your(?: new)?|free|trial of|subscription to) $/i.test(prefix),
+    labelled: /(?:^|\n)(?:App|App Store|Subscription|Service|Item\s+Price):?\s+$/i.test(prefix),
     knownService: !isPurchase && isEarly && passage.cuesAt(run.first).includes('service'),
-    headsPurchase:
-      isPurchase &&
-      isEarly &&
-      run.last > run.first &&
-      /(?:\n|the )$/.test(leadUp) &&
-      passage.count('total') === 0,
   });
 }
 
@@ -39,14 +33,17 @@ export function findNames(
   if (isTypedNote(passage)) return typedName(facts);
 
   const runs = findNameRuns(facts);
-  const [doubt, senderSign] = [nameDoubts(passage, isPurchase), senderSigns(passage, runs)];
-  const sender = best(runs, (run) => senderSign(run) + doubt(run), -1);
+  const [getPenalty, scoreSender] = [
+    createPenaltyScorer(passage, isPurchase),
+    createSenderScorer(passage, runs),
+  ];
+  const sender = best(runs, (run) => scoreSender(run) + getPenalty(run), -1);
   const others = runs.filter(({ head }) => head !== sender?.head && !TIERS.has(head));
-  const thing =
+  const product =
     (isPurchase ? (labelledProduct(passage) ?? dearestItem(facts)) : undefined) ??
-    best(others, (run) => thingSigns(passage, run, isPurchase) + doubt(run), 1)?.name;
-  if (thing)
-    return { title: thing, merchant: sender && sender.name !== thing ? sender.name : null };
+    best(others, (run) => scoreProductName(passage, run, isPurchase) + getPenalty(run), 1)?.name;
+  if (product)
+    return { title: product, merchant: sender && sender.name !== product ? sender.name : null };
   if (!sender)
     return /.[A-Z\n]/.test(passage.text) ? { title: null, merchant: null } : typedName(facts);
 

@@ -16,6 +16,7 @@ const NO_WORD: Word = {
   place: Infinity,
   joined: false,
   line: -1,
+  paragraph: -1,
   sentence: -1,
 };
 

@@ -1,3 +1,4 @@
+import { COMMON_WORDS } from './commonWords';
 import { Layout, MOST_MATCHES, type Span } from './layout';
 import { phraseFinder, type Phrase } from './phrases';
 import { VOCABULARY, type Cue } from './vocabulary';
@@ -34,6 +35,17 @@ export class Passage extends Layout {
 
   cuesAt(index: number): readonly Cue[] {
     return this.cueAt[index]?.meanings ?? [];
+  }
+
+  /** Whether the word at `index` is alphabetic, and neither a common word nor part of a cue. */
+  isUnknownWord(index: number): boolean {
+    const { lower } = this.word(index);
+    return /^[a-z]/.test(lower) && !COMMON_WORDS.has(lower) && this.cuesAt(index).length === 0;
+  }
+
+  /** Whether `span` directly precedes an unknown word, as in "5m cable" or "sun hat". */
+  precedesUnknownWord({ last }: Span): boolean {
+    return this.word(last + 1).joined && this.isUnknownWord(last + 1);
   }
 
   /** The nearest of these cues earlier in the sentence, at most `reach` steps away. */

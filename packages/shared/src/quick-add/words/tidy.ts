@@ -3,8 +3,10 @@ import { storableText } from '../../text';
 const DIGIT_FOR: Record<string, string> = { O: '0', o: '0', I: '1', l: '1', S: '5', B: '8' };
 const LETTER_FOR: Record<string, string> = { 0: 'O', 1: 'I', 5: 'S', l: 'I' };
 
-/** Text read from a photo swaps look-alikes, as in "T0TAL" and "3O.OO". */
-function repairMisreading(word: string): string {
+const UPPERCASE_WORD = /^(?=.*[A-Z].*[A-Z])[015l]?(?:[A-Z](?:00(?=[A-Z])|[015l])?)+[:.,?]?$/;
+
+/** OCR confuses similar glyphs, as in "T0TAL" and "3O.OO". */
+function repairOcrErrors(word: string): string {
   if (
     /^[$£€]?[\dOoIl][\dOoIlSB]*(?:[.,/:-][\dOoIlSB]+)*[.,]?$/.test(word) &&
     !/^\d+[lSB]$/.test(word)
@@ -12,8 +14,8 @@ function repairMisreading(word: string): string {
     return word.replace(/[OoIlSB]/g, (letter) => DIGIT_FOR[letter] ?? letter);
   }
   if (
-    /^[A-Z]*[A-Z015l][A-Z]+(?:[015l][A-Z]*)?[:.,]?$/.test(word) &&
-    /^\D.{3}|^0..|^.0./.test(word)
+    /^(?:0[FNR]|[NT]0|M0)$/.test(word) ||
+    (UPPERCASE_WORD.test(word) && /^\D.{3}|^0..|^.0./.test(word))
   ) {
     return word.replace(/[015l]/g, (digit) => LETTER_FOR[digit] ?? digit);
   }
@@ -23,7 +25,7 @@ function repairMisreading(word: string): string {
 }
 
 /** The same words, without the differences that come from how they were copied. */
-export const tidy = (text: string): string =>
+export const normalizeText = (text: string): string =>
   storableText(text)
     .replace(/\r\n?|[\u2028\u2029]/g, '\n')
     .replace(/[\u00ad\u200b-\u200f\u2060\ufeff]|\u034f/g, '')
@@ -47,9 +49,9 @@ export const tidy = (text: string): string =>
         .replace(/\s{2,}|\t/g, '  '),
     )
     .map((line) =>
-      /\d[A-Za-z]|[A-Za-z]\d|\d[.,/][OIlS]/.test(line)
+      /\d[A-Za-z]|[A-Za-z]\d|\d[.,/][OIlS]|[A-Z]l[A-Z]/.test(line)
         ? line.replace(/\S+/g, (word) =>
-            word.length < 16 && /\d|[A-Z]l[A-Z]/.test(word) ? repairMisreading(word) : word,
+            word.length < 16 && /\d|[A-Z]l[A-Z]/.test(word) ? repairOcrErrors(word) : word,
           )
         : line,
     )
