@@ -1,37 +1,70 @@
-import { readdirSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
-import { answersTo, loadExamples } from '../../packages/shared/test/quick-add/grade';
+import { readText, type TextContext } from '@betimes/shared/quick-add/readText';
+import { Refusal } from '@betimes/shared/refusal';
 
-const FIXTURES = join(import.meta.dirname, '../../packages/shared/test/quick-add/fixtures');
+const EVALUATION_SET_PATH = join(import.meta.dirname, 'evaluation.jsonl');
 const FIELDS = ['deadlineDate', 'type', 'amount', 'currency', 'renewalPeriod', 'name'] as const;
 
-const share = (count: number, of: number) =>
-  `${count}/${of} (${Math.round((100 * count) / (of || 1))}%)`;
+type Labels = Partial<Record<(typeof FIELDS)[number], string | number | null>>;
 
-/** Grades quick add on files of labelled texts, by default its own fixtures, and lists each miss. */
+interface Example extends TextContext {
+  text: string;
+  /** An absent field is not scored. */
+  expect: Labels;
+}
+
+function loadExamples(path: string): Example[] {
+  if (!existsSync(path)) throw new Refusal(`File not found: ${path}`);
+  return readFileSync(path, 'utf8')
+    .split('\n')
+    .filter((line) => line.trim() !== '')
+    .map((line) => JSON.parse(line) as Example);
+}
+
+/** `name` equals `expect.name` if the title or the merchant contains it, ignoring case. */
+function predictLabels({ text, expect, ...context }: Example): Labels {
+  const reading = readText(text, context);
+  const names = [reading.title, reading.merchant].filter(Boolean).join(' | ');
+  const expectedName = String(expect.name);
+  return {
+    deadlineDate: reading.statedDate,
+    type: reading.type,
+    amount: reading.amount,
+    currency: reading.currency,
+    renewalPeriod: reading.period,
+    name: names.toLowerCase().includes(expectedName.toLowerCase()) ? expectedName : names,
+  };
+}
+
+function printRate(label: string, count: number, totalCount: number) {
+  const percentage = Math.round((100 * count) / (totalCount || 1));
+  console.log(label.padEnd(14), `${count}/${totalCount} (${percentage}%)`);
+}
+
+/** Prints each mismatch and the accuracy per field for the JSONL files in `paths`. */
 export async function scoreTexts(paths: string[]): Promise<void> {
-  const files =
-    paths.length > 0 ? paths : readdirSync(FIXTURES).map((name) => join(FIXTURES, name));
-  const results = files.flatMap((file) =>
-    loadExamples(file).map((example, index) => ({
-      place: `${basename(file)}:${index + 1}`,
-      labels: example.expect,
-      answers: answersTo(example),
+  const results = (paths.length > 0 ? paths : [EVALUATION_SET_PATH]).flatMap((path) =>
+    loadExamples(path).map((example, index) => ({
+      location: `${basename(path)}:${index + 1}`,
+      expected: example.expect,
+      actual: predictLabels(example),
     })),
   );
 
-  for (const { place, labels, answers } of results) {
-    for (const field of FIELDS.filter((name) => answers[name] !== labels[name])) {
-      console.log(`${place} ${field}: expected ${labels[field]}, read ${answers[field]}`);
+  for (const { location, expected, actual } of results) {
+    for (const field of FIELDS) {
+      if (field in expected && actual[field] !== expected[field])
+        console.log(`${location} ${field}: expected ${expected[field]}, actual ${actual[field]}`);
     }
   }
   for (const field of FIELDS) {
-    const graded = results.filter(({ labels }) => field in labels);
-    const right = graded.filter(({ labels, answers }) => answers[field] === labels[field]);
-    console.log(field.padEnd(14), share(right.length, graded.length));
+    const scored = results.filter(({ expected }) => field in expected);
+    const correct = scored.filter(({ expected, actual }) => actual[field] === expected[field]);
+    printRate(field, correct.length, scored.length);
   }
-  const misleading = results.filter(
-    ({ labels, answers }) => answers.deadlineDate && answers.deadlineDate !== labels.deadlineDate,
+  const wrongDates = results.filter(
+    ({ expected, actual }) => actual.deadlineDate && actual.deadlineDate !== expected.deadlineDate,
   );
-  console.log('wrong date'.padEnd(14), share(misleading.length, results.length));
+  printRate('wrong date', wrongDates.length, results.length);
 }
