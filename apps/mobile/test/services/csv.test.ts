@@ -91,6 +91,14 @@ describe('import', () => {
     });
   });
 
+  test('reports only partial progress before the transaction commits', async () => {
+    const app = await runningApp();
+    const preview = await open(app, `Item,Return by${'\nScarf,2027-06-20'.repeat(500)}`);
+    const fractions: number[] = [];
+    await importCsv(app.services, preview, (fraction) => fractions.push(fraction));
+    expect(Math.max(...fractions)).toBe(0.5);
+  });
+
   test('a double tap imports once', async () => {
     const app = await runningApp();
     const preview = await open(app, SHEET);

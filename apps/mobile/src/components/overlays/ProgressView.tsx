@@ -20,14 +20,12 @@ export function ProgressView({ progress: { title, fraction } }: { progress: Prog
   return (
     <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, { opacity }]}>
       <View role="dialog" aria-modal aria-busy aria-label={title} style={styles.card}>
+        {/* Also shown with the bar, which does not advance during a database transaction. */}
+        <ActivityIndicator aria-hidden color={colors.calm.fill} />
         <Text variant="strong" style={styles.title}>
           {title}
         </Text>
-        {fraction === null ? (
-          <ActivityIndicator accessibilityLabel={title} color={colors.calm.fill} />
-        ) : (
-          <ProgressBar label={title} fraction={fraction} />
-        )}
+        {fraction !== null && <ProgressBar label={title} fraction={fraction} />}
       </View>
     </Animated.View>
   );

@@ -91,23 +91,28 @@ export async function openCsv(
   return previewCsv(services, { name: name ?? 'Your file', sheet }, {}, onProgress);
 }
 
-const imports = new WeakMap<CsvFile, Promise<void>>();
+/** The progress once the statements are built. The transaction that follows reports none. */
+const PROGRESS_BEFORE_COMMIT = 0.5;
 
-/** All or nothing, and once for each opened file however often it is asked. */
+const importsByFile = new WeakMap<CsvFile, Promise<void>>();
+
+/** Saves `items` in one transaction. Idempotent for each `file`, unless the import fails. */
 export function importCsv(
   services: Services,
   { file, items }: CsvPreview,
   onProgress?: OnProgress,
 ): Promise<void> {
-  let running = imports.get(file);
-  if (!running) {
-    const entries = items.map(({ fields, category }) => ({
-      fields,
-      category: category ? { name: category } : null,
-    }));
-    running = addItems(services, entries, onProgress);
-    imports.set(file, running);
-    running.catch(() => imports.delete(file));
-  }
-  return running;
+  const existingImport = importsByFile.get(file);
+  if (existingImport) return existingImport;
+
+  const entries = items.map(({ fields, category }) => ({
+    fields,
+    category: category ? { name: category } : null,
+  }));
+  const newImport = addItems(services, entries, (fraction) =>
+    onProgress?.(fraction * PROGRESS_BEFORE_COMMIT),
+  );
+  importsByFile.set(file, newImport);
+  newImport.catch(() => importsByFile.delete(file));
+  return newImport;
 }
