@@ -92,3 +92,8 @@ test('a file in another encoding is refused, with what to do', async ({ page, ph
   await expect(page.getByText('save or export it as CSV UTF-8')).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
 });
+
+test('the summary counts the assumptions', async ({ page, phone }) => {
+  await pick(phone, 'Item,Warranty ends\nTent,07/08/2027');
+  await expect(page.getByText('1 thing to check')).toBeInViewport();
+});

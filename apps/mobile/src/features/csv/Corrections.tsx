@@ -1,3 +1,4 @@
+import type { IsoDate } from '@betimes/shared/calendar';
 import type { Choices } from '@betimes/shared/csv/reading';
 import { dateOrderOf, type DateOrder } from '@betimes/shared/dateOrder';
 import { ITEM_TYPES, TYPE_NAMES, type ItemType } from '@betimes/shared/item/kinds';
@@ -12,11 +13,11 @@ export interface CorrectionProps {
   onChange(changes: Choices): unknown;
 }
 
-const EXAMPLE_DATE = '2030-03-04';
-const ORDERS: Record<DateOrder, { name: string; example: string }> = {
-  'month-first': { name: 'Month first', example: '03/04/30' },
-  'day-first': { name: 'Day first', example: '04/03/30' },
-  'year-first': { name: 'Year first', example: '30/03/04' },
+const AMBIGUOUS_DATE = '03/04/30';
+const ORDERS: Record<DateOrder, { name: string; parsedDate: IsoDate }> = {
+  'month-first': { name: 'Month first', parsedDate: '2030-03-04' },
+  'day-first': { name: 'Day first', parsedDate: '2030-04-03' },
+  'year-first': { name: 'Year first', parsedDate: '2003-04-30' },
 };
 
 function typeShown({ choices, items, alreadyHere }: CsvPreview): string {
@@ -61,7 +62,7 @@ export function Corrections({ preview, onChange }: CorrectionProps) {
       orders.map((value) => ({
         value,
         label: ORDERS[value].name,
-        hint: `${ORDERS[value].example} is ${format.fullDate(EXAMPLE_DATE)}`,
+        hint: `${AMBIGUOUS_DATE} is ${format.fullDate(ORDERS[value].parsedDate)}`,
         icon: 'calendar-outline',
         selected: value === dateOrder,
       })),

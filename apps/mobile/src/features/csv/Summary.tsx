@@ -4,13 +4,14 @@ import { useAnnouncement } from '../../components/FieldNotes';
 import { Text } from '../../components/Text';
 import type { CsvPreview } from './importCsv';
 
-function detailOf({ problem, items, skipped, alreadyHere }: CsvPreview): string {
+function formatDetail({ problem, items, skipped, alreadyHere, notes }: CsvPreview): string {
   if (problem) return `${problem} Tap a column below to say what it holds.`;
-  const leftOut = dotted(
+  const counts = dotted(
     skipped.length > 0 && `${counted(skipped.length, 'row')} skipped`,
     alreadyHere.length > 0 && `${counted(alreadyHere.length, 'is', 'are')} already in Betimes`,
+    notes.length > 0 && `${counted(notes.length, 'thing')} to check`,
   );
-  return leftOut || (items.length > 0 ? 'Every row was read' : 'No row holds a deadline');
+  return counts || (items.length > 0 ? 'Every row was read' : 'No row holds a deadline');
 }
 
 export function Summary({ preview }: { preview: CsvPreview }) {
@@ -26,7 +27,7 @@ export function Summary({ preview }: { preview: CsvPreview }) {
       <Text variant="title" accessibilityRole="header">
         {headline}
       </Text>
-      <Text>{detailOf(preview)}</Text>
+      <Text>{formatDetail(preview)}</Text>
     </LeadCard>
   );
 }
