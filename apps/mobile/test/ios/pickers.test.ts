@@ -40,6 +40,14 @@ test('the owner can pick as many photos as there is room for', async () => {
   expect(await picking({ photos: ['png', 'png', 'png'] }).photos(2)).toHaveLength(2);
 });
 
+test('the photo library opens full screen, where no swipe can dismiss it', async () => {
+  const launchImageLibrary = jest.fn(fakePhotoPicker(container, []));
+  await pickersOn({ photos: launchImageLibrary }).photos(1);
+  expect(launchImageLibrary).toHaveBeenCalledWith(
+    expect.objectContaining({ presentationStyle: 'fullScreen' }),
+  );
+});
+
 test('a photo library that fails is not taken for a cancel', async () => {
   const pickers = pickersOn({ photos: async () => ({ errorCode: 'others' }) });
   await expect(pickers.photos(1)).rejects.toThrow('others');

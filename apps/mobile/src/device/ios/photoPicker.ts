@@ -4,13 +4,18 @@ import { pathFromUrl } from './fileUrl';
 
 export type PhotoLibrary = typeof launchImageLibrary;
 
-export async function pickPhotos(launch: PhotoLibrary, limit: number): Promise<PickedFile[]> {
-  const response = await launch({
+export async function pickPhotos(
+  launchPicker: PhotoLibrary,
+  selectionLimit: number,
+): Promise<PickedFile[]> {
+  const response = await launchPicker({
     mediaType: 'photo',
-    selectionLimit: limit,
+    selectionLimit,
     assetRepresentationMode: 'compatible',
     // The library calls anything but PNG and GIF ".jpg", HEIC too. Below 1, it encodes a real JPEG.
     quality: 0.9,
+    // Swiping down the default page sheet can invoke the native callback twice, which aborts the app.
+    presentationStyle: 'fullScreen',
   });
   if (response.errorCode) throw new Error(response.errorMessage ?? response.errorCode);
   return (response.assets ?? []).flatMap(({ uri, type = null }) => {
