@@ -25,7 +25,14 @@ const MoneyItemsScreen = deferred(
 
 const Stack = createNativeStackNavigator<Routes>();
 
-const MODAL = { presentation: 'fullScreenModal' } as const;
+// These screens look modal but are pushed. Before it presents a native modal, react-native-screens
+// dismisses any open picker, whose promise then never settles. It would also show a screen above a
+// native modal as a page sheet, for which the safe area and keyboard offsets are wrong.
+const MODAL_OPTIONS = {
+  animation: 'slide_from_bottom',
+  animationDuration: 300,
+  gestureEnabled: false,
+} as const;
 
 const ROUTES_WITHOUT_BOTTOM_BAR: (keyof Routes)[] = ['Detail', 'Money', 'MoneyItems'];
 
@@ -57,10 +64,14 @@ export function RootStack() {
       <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Detail" component={DetailScreen} />
-        <Stack.Screen name="Editor" component={EditorScreen} options={MODAL} />
-        <Stack.Screen name="Viewer" component={ViewerScreen} options={MODAL} />
-        <Stack.Screen name="ImportArchive" component={ImportArchiveScreen} options={MODAL} />
-        <Stack.Screen name="ImportCsv" component={ImportCsvScreen} options={MODAL} />
+        <Stack.Screen name="Editor" component={EditorScreen} options={MODAL_OPTIONS} />
+        <Stack.Screen name="Viewer" component={ViewerScreen} options={MODAL_OPTIONS} />
+        <Stack.Screen
+          name="ImportArchive"
+          component={ImportArchiveScreen}
+          options={MODAL_OPTIONS}
+        />
+        <Stack.Screen name="ImportCsv" component={ImportCsvScreen} options={MODAL_OPTIONS} />
         <Stack.Screen name="Money" component={MoneyScreen} />
         <Stack.Screen name="MoneyItems" component={MoneyItemsScreen} />
       </Stack.Navigator>

@@ -1,6 +1,6 @@
 import { radius, size, space, textStyles } from '@betimes/theme';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Icon } from '../../src/components/Icon';
 import { useBottomGap } from '../../src/components/Screen';
 import { Text } from '../../src/components/Text';
@@ -9,6 +9,9 @@ import { useRouter, type TabRoutes } from '../../src/store/routes';
 import { makeStyles } from '../../src/theme/theme';
 
 const ICONS = { Deadlines: 'hourglass', Categories: 'pricetags', Settings: 'settings' } as const;
+
+// React Native maps the "tab" role to no iOS trait, so VoiceOver would read a tab as plain text.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 /** The floating tab bar, with the "+" beside it on the list. */
 export function TabPill({ state, navigation }: BottomTabBarProps) {
@@ -30,7 +33,7 @@ export function TabPill({ state, navigation }: BottomTabBarProps) {
             <Control
               key={key}
               label={name}
-              accessibilityRole="tab"
+              accessibilityRole={TAB_ROLE}
               aria-selected={selected}
               onPress={open}
               style={[styles.tab, selected && styles.selected]}
