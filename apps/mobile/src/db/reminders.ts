@@ -22,7 +22,7 @@ type Snooze = Occurrence & { itemId: string };
 export async function readItemsToPlan(
   db: Database,
   moment: Moment,
-  deliveredCount = 0,
+  deliveredCount: number,
 ): Promise<RemindedItem[]> {
   const candidateIds = selectCandidateIds(moment, deliveredCount);
   const [rows, snoozes] = await Promise.all([

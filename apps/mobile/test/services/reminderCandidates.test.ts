@@ -33,9 +33,20 @@ function serializePlan({ scheduled, firstLeftOut }) {
   };
 }
 
-async function expectSamePlan(db, itemFields: object[], moment) {
-  const expected = planReminders(await replaceItems(db, itemFields), moment);
-  const actual = planReminders(await readItemsToPlan(db, moment), moment);
+/** Treats the first `deliveredCount` alerts as already delivered in another zone. */
+async function expectSamePlan(db, itemFields: object[], moment, deliveredCount: number) {
+  const items = await replaceItems(db, itemFields);
+  const delivered = planReminders(items, moment).scheduled.slice(0, deliveredCount);
+  const addDeliveredTimes = (item) => ({
+    ...item,
+    deliveredTimes: delivered
+      .filter((entry) => entry.item.id === item.id)
+      .map(({ occurrence }) => occurrence),
+  });
+
+  const candidates = await readItemsToPlan(db, moment, delivered.length);
+  const expected = planReminders(items.map(addDeliveredTimes), moment);
+  const actual = planReminders(candidates.map(addDeliveredTimes), moment);
   expect(serializePlan(actual)).toEqual(serializePlan(expected));
 }
 
@@ -63,7 +74,7 @@ const scheduleArbitrary = fc.record({
   ),
   noticeDays: fc.constantFrom(0, 0, 1, 30),
   billingDay: fc.constantFrom(null, null, 1, 29, 31),
-  reminderOffsets: fc.subarray([3, 1, 0]),
+  reminderOffsets: fc.subarray([365, 30, 3, 1, 0]),
   alertTime: fc.constantFrom('02:30', '03:00', '09:00', '23:30'),
   // Copies tie on their fire time. These counts exceed each of the plan's limits.
   copyCount: fc.constantFrom(1, 1, 25, 65),
@@ -75,7 +86,8 @@ test('the candidates yield the same plan as all active items', async () => {
   const property = fc.asyncProperty(
     fc.array(scheduleArbitrary, { minLength: 1, maxLength: 6 }),
     momentArbitrary,
-    (schedules, moment) => {
+    fc.constantFrom(0, 0, 5),
+    (schedules, moment, deliveredCount) => {
       const itemFields = schedules.flatMap(({ daysAhead, copyCount, daysBetweenCopies, ...rest }) =>
         Array.from({ length: copyCount }, (_, index) => ({
           ...rest,
@@ -83,7 +95,7 @@ test('the candidates yield the same plan as all active items', async () => {
           deadlineDate: addDays(moment.today, daysAhead - index * daysBetweenCopies),
         })),
       );
-      return expectSamePlan(db, itemFields, moment);
+      return expectSamePlan(db, itemFields, moment, deliveredCount);
     },
   );
   await fc.assert(property, { seed: 11, numRuns: 80 });
@@ -95,13 +107,13 @@ test("includes yesterday's alert that a daylight saving transition delays past m
   await replaceItems(db, [{ deadlineDate: '2027-03-27', alertTime: '23:30' }]);
   const moment = createMoment('2027-03-28T01:10Z', 'America/Nuuk');
   expect(moment.today).toBe('2027-03-28');
-  expect(await readItemsToPlan(db, moment)).toHaveLength(1);
+  expect(await readItemsToPlan(db, moment, 0)).toHaveLength(1);
 });
 
 test('reads 61 of 500 items that alert at the same time', async () => {
   const { db } = (await runningApp()).services;
   await replaceItems(db, Array(500).fill({ deadlineDate: '2027-06-20' }));
-  expect(await readItemsToPlan(db, createMoment(NOW))).toHaveLength(61);
+  expect(await readItemsToPlan(db, createMoment(NOW), 0)).toHaveLength(61);
 });
 
 test('reads at most 21 overdue monthly renewals per billing day that alerts by tomorrow', async () => {
@@ -113,5 +125,5 @@ test('reads at most 21 overdue monthly renewals per billing day that alerts by t
     deadlineDate: addDays('2027-01-01', -index),
   }));
   await replaceItems(db, renewals);
-  expect(await readItemsToPlan(db, createMoment(NOW))).toHaveLength(2 * 21);
+  expect(await readItemsToPlan(db, createMoment(NOW), 0)).toHaveLength(2 * 21);
 });
