@@ -33,9 +33,12 @@ export const files: Files = {
     return entry && infoOf(entry);
   },
   async list(path) {
-    const folder = await entryAt(path);
-    if (folder?.kind !== 'directory') return [];
-    const entries = await Array.fromAsync(folder.values());
+    const directory = await entryAt(path);
+    if (directory?.kind !== 'directory') return [];
+    // Chromium also lists a swap file for each file that is open for writing.
+    const entries = (await Array.fromAsync(directory.values())).filter(
+      ({ name }) => !name.endsWith('.crswap'),
+    );
     return Promise.all(
       entries.map(async (entry) => ({ name: entry.name, ...(await infoOf(entry)) })),
     );

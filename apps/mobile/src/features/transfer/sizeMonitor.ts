@@ -1,9 +1,10 @@
 import type { Files } from '../../device/files';
 import { measureDirectoryBytes } from './disk';
 
-const MIN_POLL_INTERVAL_MS = 250;
-/** A poll lists every file, so an archive with many entries is polled less often. */
-const POLL_INTERVAL_MS_PER_FILE = 0.5;
+// A poll lists every file, so the interval grows with the file count.
+const BASE_INTERVAL_MS = 250;
+const INTERVAL_MS_PER_FILE = 5;
+const MAX_INTERVAL_MS = 3000;
 
 /**
  * Polls `directory` until `stop` is called, and aborts `signal` once it holds more than `maxBytes`.
@@ -17,14 +18,18 @@ export function startSizeMonitor(
   { maxBytes, fileCount }: { maxBytes: number; fileCount: number },
 ) {
   const controller = new AbortController();
+  let isMeasuring = false;
 
   async function checkSize(): Promise<void> {
+    if (isMeasuring) return;
+    isMeasuring = true;
     // A listing can fail while files are being written. The next poll retries.
     const actualBytes = await measureDirectoryBytes(files, directory).catch(() => 0);
+    isMeasuring = false;
     if (actualBytes > maxBytes) controller.abort();
   }
 
-  const intervalMs = Math.max(MIN_POLL_INTERVAL_MS, fileCount * POLL_INTERVAL_MS_PER_FILE);
+  const intervalMs = Math.min(BASE_INTERVAL_MS + fileCount * INTERVAL_MS_PER_FILE, MAX_INTERVAL_MS);
   const timer = setInterval(checkSize, intervalMs);
   return { signal: controller.signal, stop: () => clearInterval(timer) };
 }
