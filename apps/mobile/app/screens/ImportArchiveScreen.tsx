@@ -15,7 +15,7 @@ import type { ScreenProps } from '../../src/store/routes';
 
 const WORDS = {
   bundle: { title: 'Import bundle', accept: 'Import', saving: 'Importing' },
-  backup: { title: 'Backup', accept: 'Restore', saving: 'Restoring' },
+  backup: { title: 'Restore backup', accept: 'Restore', saving: 'Restoring' },
 };
 
 function Working({ title, fraction }: { title: string; fraction: number }) {

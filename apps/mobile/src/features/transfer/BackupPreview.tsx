@@ -1,4 +1,4 @@
-import { counted, listed } from '@betimes/shared/words';
+import { counted, dotted, listed } from '@betimes/shared/words';
 import { wallTimeAt } from '@betimes/shared/zone';
 import { LeadCard, Notice } from '../../components/Cards';
 import type { IconName } from '../../components/Icon';
@@ -31,7 +31,7 @@ export function BackupPreview(summary: BackupSummary) {
     <>
       <LeadCard tone="calm">
         <Text variant="overline" ink="calm">
-          Made at {format.time(time)} on
+          {dotted('Full backup', format.time(time))}
         </Text>
         <Text variant="title" accessibilityRole="header">
           {format.fullDate(date)}
@@ -52,7 +52,7 @@ export function BackupPreview(summary: BackupSummary) {
           body="All of it is on this iPhone already, or has a newer edit here."
         />
       ) : (
-        <Section title="Comes back">
+        <Section title="Will be restored">
           <RowGroup>
             {lines.map((line) => (
               <Row key={line.icon} {...line} />
