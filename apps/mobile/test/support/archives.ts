@@ -141,5 +141,7 @@ export function injectFailure({ services: { device, db } }: App, callNumber: num
         ++callCount === callNumber ? Promise.reject(new Error('I/O error')) : original(...args),
       );
   });
+  // On a slow machine, the size monitor's polls would count as calls.
+  spies.push(jest.spyOn(globalThis, 'setInterval').mockImplementation());
   return () => spies.forEach((spy) => spy.mockRestore());
 }
