@@ -144,6 +144,7 @@ test("an alert's buttons snooze it and cancel the trial", async ({ page, phone }
   await phone.setClock('2027-06-07T07:01Z');
   await phone.banners.getByRole('button', { name: 'Snooze' }).click();
   await expect(shown(page, /^Snoozed until tomorrow, 9:00\sAM/)).toBeVisible();
+  await pendingTimes(phone).toEqual(['2027-06-08T07:00']);
   await phone.setClock('2027-06-08T07:01Z');
   await phone.banners.getByRole('button', { name: 'I cancelled' }).click();
   await expect(shown(page, 'You saved $17.99')).toBeVisible();
