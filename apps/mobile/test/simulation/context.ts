@@ -26,11 +26,12 @@ function addLatency(device: Device, random: () => number): Device {
   });
 }
 
-/** No history includes a crash, so fsync and a journal file would only slow the run. */
+/** Disables fsync, the journal file and repeated locking: no history has a crash or a second reader. */
 async function openUnsyncedDatabase(device: Device) {
   const db = await device.openDatabase();
   await db.query('PRAGMA synchronous = OFF');
   await db.query('PRAGMA journal_mode = MEMORY');
+  await db.query('PRAGMA locking_mode = EXCLUSIVE');
   return db;
 }
 

@@ -101,21 +101,28 @@ function listSnoozeAlerts(item: ModelItem, input: PlanInput): Alert[] {
   return isUpcoming(alert, input) ? [alert] : [];
 }
 
+/** Returns the deadline that `item` alerts for at `date` and `time`, if it has such an alert. */
+function findDeadline(item: ModelItem, { date, time }: AlertKey): string | undefined {
+  const { alertTime, reminderOffsets, snooze } = item;
+  const deadlines =
+    time === alertTime ? reminderOffsets.map((days) => addDays(date, days)).sort() : [];
+  if (snooze?.date === date && snooze.time === time) deadlines.push(snooze.deadline);
+  return deadlines.find((deadline) => isPeriodOpen(item, deadline));
+}
+
 /** Lists, for each item, the latest alert that is pending and still valid but whose time has passed. */
-export function listSkippedAlerts(input: PlanInput): Alert[] {
-  const { items, now, zone, pending } = input;
-  const pastInput = { ...input, now: now - 2 * DAY_MS, recentlyDelivered: [] };
+export function listSkippedAlerts({ items, now, zone, pending }: PlanInput): Alert[] {
   const passed = pending
     .filter(({ item, date, time }) => items.has(item.id) && getInstant(date, time, zone) <= now)
     .sort((a, b) => compareText(a.date + a.time, b.date + b.time));
 
   const alertsByItemId = new Map<string, Alert>();
-  for (const pendingAlert of passed) {
-    const item = items.get(pendingAlert.item.id);
-    const alerts = [...listPeriodAlerts(item, pastInput), ...listSnoozeAlerts(item, pastInput)];
-    const alert = alerts.find((other) => isSameAlert(other, pendingAlert));
-    const fireAt = Math.min(pendingAlert.fireAt, now + SKIPPED_DELAY_MS);
-    if (alert) alertsByItemId.set(item.id, { ...alert, fireAt, kind: 'skipped' });
+  for (const alert of passed) {
+    const item = items.get(alert.item.id);
+    const deadline = findDeadline(item, alert);
+    const fireAt = Math.min(alert.fireAt, now + SKIPPED_DELAY_MS);
+    if (deadline)
+      alertsByItemId.set(item.id, { ...alert, item, deadline, fireAt, kind: 'skipped' });
   }
   return [...alertsByItemId.values()];
 }
