@@ -34,6 +34,14 @@ describe('date selection', () => {
       'Your domain expires on April 5. We will charge your card on April 2.',
     ],
     [
+      'the next due date over the end of a mandate',
+      'Next due: April 2\nSubscription ends: March 2, 2037',
+    ],
+    [
+      'a new billing date over the one it replaces',
+      'Your $9 monthly payment, originally set for March 20, will be taken on April 2.',
+    ],
+    [
       'a payment retry over a later cutoff',
       "Your $9 monthly subscription payment failed. We'll try again on April 2. Pay by April 12.",
     ],
@@ -68,6 +76,8 @@ describe('date selection', () => {
       'unknown wording under a heading that names the topic',
       'Your return is approved.\n\nHand the parcel to the courier by April 2.',
     ],
+    ['a conversion to a paid plan', 'reelo trial switches to paid on April 2'],
+    ['an extension in the past tense', 'Your trial was extended to April 2.'],
     ['a negated refund', "We haven't received your return. Post it back by April 2."],
   ])('accepts %s', (_, text) => {
     expect(readDate(text)).toBe('2027-04-02');
@@ -100,6 +110,11 @@ describe('duration selection', () => {
       'an extended term over the original',
       'We extended your warranty from 2 years to 3 years.',
       '2030-03-10',
+    ],
+    [
+      'the warranty over the due date of its invoice',
+      'Total $90. Payment due March 17. All work is warranted for 2 years.',
+      '2029-03-10',
     ],
     [
       'the warranty over its claim period',

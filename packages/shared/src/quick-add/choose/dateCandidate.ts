@@ -37,7 +37,7 @@ const PENALTIES = {
   offerExpiry: -1.3,
   promotional: -0.7,
   inFooter: -1.8,
-  superseded: -1.5,
+  superseded: -3,
   // During a trial, a distant date is a later renewal.
   distantForTrial: -3,
   relativeInProse: -0.2,
@@ -47,6 +47,7 @@ const PENALTIES = {
   todayWithoutExpiry: -1.8,
 };
 const PURCHASE_VERB = /\b(?:bought|purchase[sd]|order(?:s|ed)|placed|made|sold) (?:\w+ )?$/i;
+const SUPERSEDED_MARKER = /^(?:old|previous|originally|instead|was (?!\w+ed\b))/i;
 const MAX_TYPICAL_TRIAL_DAYS = 95;
 const DEFAULT_CHARGE_TOPIC: TopicMatch = { topic: 'charge', strength: 0.1, isInherited: true };
 
@@ -84,6 +85,13 @@ function findDateTopic(facts: Facts, date: LabelledDate): TopicMatch | undefined
   const isBilledWarranty =
     match?.topic === 'warranty' && isLabelled(date, 'charge') && facts.periods.length > 0;
   return isBilledWarranty ? { ...match, topic: 'charge' } : match;
+}
+
+/** Whether `date` has been replaced: true for "was due May 3", false for "was extended to May 3". */
+function isSuperseded({ passage }: Facts, date: LabelledDate) {
+  const cue =
+    passage.before(date.label ?? date, ['earlier'], 4) ?? passage.before(date, ['earlier'], 3);
+  return cue !== undefined && SUPERSEDED_MARKER.test(passage.textOf(cue) + passage.sequel(cue));
 }
 
 function sumBonuses(
@@ -126,7 +134,7 @@ function sumPenalties(facts: Facts, date: LabelledDate, { topic }: TopicMatch) {
     offerExpiry: isLabelled(date, 'until') && passage.before(date, ['elsewhere', 'perk'], 8),
     promotional: isPitched(passage, date),
     inFooter: isAside(passage, date),
-    superseded: passage.before(label, ['earlier'], 4) && !/current/i.test(passage.leadUp(label)),
+    superseded: isSuperseded(facts, date),
     distantForTrial:
       hasLiveTrial &&
       topic === 'charge' &&

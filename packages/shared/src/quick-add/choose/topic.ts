@@ -80,18 +80,20 @@ const TEXT_PENALTIES = {
   unrelatedDomain: -3.5,
   // A subscription's refund terms.
   secondaryTerms: -1.5,
+  // The due date of a one-time invoice that also states a warranty.
+  oneTimePayment: -1.5,
   alreadyRefunded: -3,
   noRefunds: -1,
 };
 
 /** Sums the penalties that apply to every candidate of `topic` in the text. */
 export function getTextPenalty(facts: Facts, topic: Topic): number {
-  const { passage, hasLiveTrial, hasRecurringPrice } = facts;
+  const { passage, periods, prices, hasLiveTrial, hasRecurringPrice } = facts;
   const mentions = mentionsOf(facts, topic);
   const isUnambiguous =
     (mentions > 1 && mentions > passage.count('unrelated')) ||
     hasRecurringPrice ||
-    (topic === 'return' && passage.count('bought') > 0) ||
+    (topic === 'return' && passage.count('bought') > 0 && prices.length > 0) ||
     passage.count('subscription', 'renew', 'warranty', 'refund') > 0;
   const chargeMentions = mentionsOf(facts, 'charge') + Number(hasLiveTrial && hasRecurringPrice);
   const isNegated = (span: Span) => /\bno $/i.test(passage.leadUp(span));
@@ -99,6 +101,8 @@ export function getTextPenalty(facts: Facts, topic: Topic): number {
     advert: facts.isAdvert,
     unrelatedDomain: passage.all('unrelated').some(({ first }) => first < 30) && !isUnambiguous,
     secondaryTerms: topic !== 'charge' && chargeMentions > mentions,
+    oneTimePayment:
+      topic === 'charge' && mentions === 0 && periods.length === 0 && passage.count('warranty') > 0,
     alreadyRefunded: topic === 'return' && (facts.isRefunded || facts.isCancelled),
     noRefunds: topic === 'return' && mentions === 0 && passage.all('refund').every(isNegated),
   });
