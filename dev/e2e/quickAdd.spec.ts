@@ -63,15 +63,18 @@ for (const [kind, text, message] of [
   });
 }
 
-test('a typed line is offered as a suggestion, and a plain title is left alone', async ({
-  page,
-}) => {
-  await startAdding(page, 'hulu trial 30 days');
-  await expect(named(page, 'Fill in')).toBeVisible();
-  await named(page, 'Title').fill('Office 365');
-  await expect(named(page, 'Fill in')).toHaveCount(0);
+for (const title of ['Netflix', "May's gym", 'Sony A7 IV', 'Office 365']) {
+  test(`the plain title "${title}" gets no suggestion`, async ({ page }) => {
+    // The first suggestion proves that the reader has loaded before its absence is asserted.
+    await startAdding(page, 'hulu trial 30 days');
+    await expect(named(page, 'Fill in')).toBeVisible();
+    await named(page, 'Title').fill(title);
+    await expect(named(page, 'Fill in')).toHaveCount(0);
+  });
+}
 
-  await named(page, 'Title').fill('hulu trial 30 days then 17.99/mo');
+test('a typed line is offered as a suggestion that fills in the form', async ({ page }) => {
+  await startAdding(page, 'hulu trial 30 days then 17.99/mo');
   await expect(shown(page, /\$17\.99 a month/)).toBeVisible();
   await tap(page, 'Fill in');
   await expect(named(page, 'Title')).toHaveValue('Hulu');
