@@ -1,5 +1,5 @@
 import { renderHook } from '@testing-library/react-native';
-import { showToast, useOverlays } from '../../src/components/overlays/overlays';
+import { showToast, useOverlays, withProgress } from '../../src/components/overlays/overlays';
 import { useToastLifecycle } from '../../src/components/overlays/useToastLifecycle';
 
 const getToastMessage = () => useOverlays.getState().toast?.message;
@@ -33,4 +33,9 @@ test('a new toast cancels the timer of the previous one', () => {
   showToast({ message: 'Removed' });
   jest.advanceTimersByTime(3000);
   expect(getToastMessage()).toBe('Removed');
+});
+
+test('starting a blocking task hides the current toast', async () => {
+  showToast({ message: 'Deleted' });
+  expect(await withProgress('Backing up', async () => getToastMessage())).toBeUndefined();
 });

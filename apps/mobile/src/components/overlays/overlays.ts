@@ -72,6 +72,8 @@ export async function withProgress<Result>(
 ): Promise<Result> {
   let isRunning = true;
   const show = (fraction: number | null) => useOverlays.setState({ progress: { title, fraction } });
+  // A toast from an earlier action would cover the progress view and leave its Undo tappable.
+  showToast(null);
   show(null);
   try {
     return await work((fraction) => {
