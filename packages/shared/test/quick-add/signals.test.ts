@@ -78,6 +78,7 @@ describe('date selection', () => {
     ],
     ['a conversion to a paid plan', 'reelo trial switches to paid on April 2'],
     ['an extension in the past tense', 'Your trial was extended to April 2.'],
+    ['a payment that will be processed', 'Your payment of $9 will be processed on April 2.'],
     ['a negated refund', "We haven't received your return. Post it back by April 2."],
   ])('accepts %s', (_, text) => {
     expect(readDate(text)).toBe('2027-04-02');
@@ -182,6 +183,8 @@ describe('no date is offered', () => {
     ['a length in meters', 'Return 5m cable'],
     ['a power in watts', 'Return 60w bulbs'],
     ['a model number', 'Canon 5d warranty'],
+    ['a refund that will be processed', 'Your refund of $9 will be processed on April 2.'],
+    ['"quarter" as a fraction', 'Return a quarter zip'],
     ['a fractional size', 'Return 5/8 wrench'],
     ['a name that is also a month', "May's gym"],
     ['a model with a numeral', 'Sony A7 IV'],
@@ -222,4 +225,9 @@ test('"until you cancel" after a period does not make it a countdown', () => {
 test('a line wrapped after a preposition is quoted as one clause', () => {
   const { quote } = readText('Your trial of\nReelo Plus ends on April 2.', CONTEXT);
   expect(quote).toBe('Your trial of Reelo Plus ends on April 2');
+});
+
+test('the recipient under "Ship to" is not the merchant', () => {
+  const text = 'Order 55120, placed March 8, 2027\nSHIP TO\nRobin Vale\nReturn it by April 2.';
+  expect(readText(text, CONTEXT).merchant).toBeNull();
 });

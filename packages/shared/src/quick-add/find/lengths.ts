@@ -114,11 +114,13 @@ export function findLengths(passage: Passage): LengthMention[] {
       (FILLERS.has(previous.lower) && countEndingAt(passage, last - 2)) ||
       countEndingAt(passage, last - 1);
     const between = passage.between(last - 1, last);
-    const fits =
+    const isAdjacent =
       unitWord.text.length === 1
         ? between === '' && unitWord.text === unitWord.lower
         : /^\)?[\s-]{0,3}$/.test(between);
-    if (!number?.count || !fits) return [];
+    // "A quarter zip" and "a quarter inch" are fractions.
+    const isFraction = unitWord.lower === 'quarter' && passage.precedesUnknownWord(wordAt(last));
+    if (!number?.count || !isAdjacent || isFraction) return [];
     const isPartYear = size.unit === 'years' && !Number.isInteger(number.count);
     const [count, unit] = isPartYear
       ? [number.count * 12, 'months' as const]

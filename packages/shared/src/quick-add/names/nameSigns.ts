@@ -54,7 +54,8 @@ export function createPenaltyScorer(passage: Passage, isPurchase: boolean) {
       ordinaryWords: isOrdinary,
       oneOrdinaryWord: isOrdinary && isOneWord,
       tooShort: run.head.length < 2 && isOneWord && run.first > 0,
-      greeted: (run.before.includes('greets') && !isLabel) || /(?:^|\n)To: $/.test(prefix),
+      greeted:
+        (run.before.includes('greets') && !isLabel) || /(?:(?:^|\n)to:|ship to:?)\s$/i.test(prefix),
       addressed: isOneWord && prefix.endsWith(', ') && /^[.!\n]/.test(suffix),
       representative: isOneWord && !isPurchase && /^ (?:here )?(?:from|at) [A-Z]/.test(suffix),
       bank: /\bbank\b/i.test(run.name),
