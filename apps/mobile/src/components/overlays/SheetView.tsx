@@ -65,9 +65,9 @@ export function SheetView({ sheet: { id, title, content, isOpen, dismiss } }: { 
         onAccessibilityEscape={dismiss}
         style={[styles.sheet, { transform }]}
       >
+        <View style={styles.grabber} />
         <GestureDetector gesture={dragGesture}>
           <View style={styles.titleRow}>
-            <View style={styles.grabber} />
             <Text
               variant="heading"
               accessibilityRole="header"
@@ -111,10 +111,9 @@ const useStyles = makeStyles(({ colors }) => ({
   grabber: {
     position: 'absolute',
     top: 6,
-    left: '50%',
+    alignSelf: 'center',
     width: 36,
     height: 5,
-    marginLeft: -18,
     borderRadius: radius.pill,
     backgroundColor: colors.quiet.fill,
   },
