@@ -62,7 +62,10 @@ export default defineConfig(
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
     },
   },
-  { files: ['**/*.config.js'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  {
+    files: ['**/*.config.js', 'jest.resolver.js'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
   { files: ['dev/**'], languageOptions: { globals: globals.browser } },
   {
     files: SHIPPED,

@@ -4,11 +4,13 @@ module.exports = {
     {
       displayName: 'node',
       testEnvironment: 'node',
+      resolver: '<rootDir>/jest.resolver.js',
       testMatch: ['<rootDir>/{packages,apps}/*/test/**/*.test.ts'],
     },
     {
       displayName: 'native',
       preset: '@react-native/jest-preset',
+      resolver: '<rootDir>/jest.resolver.js',
       testMatch: ['<rootDir>/apps/mobile/test/**/*.test.tsx'],
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       // These packages ship modules that Jest has to transform.

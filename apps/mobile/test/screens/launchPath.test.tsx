@@ -9,7 +9,7 @@ function mockForbiddenImport(packageName: string): never {
 }
 jest.mock('zod', () => mockForbiddenImport('zod'));
 jest.mock('papaparse', () => mockForbiddenImport('papaparse'));
-jest.mock('chrono-node', () => mockForbiddenImport('chrono-node'));
+jest.mock('chrono-node/en', () => mockForbiddenImport('chrono-node'));
 jest.mock('react-native-svg', () => mockForbiddenImport('react-native-svg'));
 
 let phone: TestPhone;

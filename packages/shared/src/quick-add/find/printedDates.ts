@@ -1,4 +1,4 @@
-import { en } from 'chrono-node';
+import * as en from 'chrono-node/en';
 import { addDays, addMonths, dateFromParts, yearOf, type IsoDate } from '../../calendar';
 import { dateOrderOf } from '../../dateOrder';
 import type { Span } from '../words/layout';
