@@ -26,7 +26,7 @@ export const wholeDays = (limit: number) => {
   return z.int(message).min(0, message).max(limit, message);
 };
 
-export const reminderDay = wholeDays(LIMITS.reminderDays);
+const reminderDay = wholeDays(LIMITS.reminderDays);
 
 /** Sorted so that the reminder that fires first comes first. */
 export const reminderDays = z

@@ -4,7 +4,7 @@ import { showToast } from './overlays';
 // SQLite, iOS and the file library each have words of their own for a full disk.
 const NO_SPACE = /disk is full|no space|enough space|out of space|quota/i;
 
-export function showFailure(headline: string, error: unknown): void {
+function showFailure(headline: string, error: unknown): void {
   if (error instanceof Refusal)
     return showToast({ message: error.message, detail: error.detail, isError: true });
   const detail = NO_SPACE.test(String(error))
