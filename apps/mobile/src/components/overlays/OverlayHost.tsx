@@ -13,13 +13,14 @@ interface Props {
 }
 
 function Overlays({ hasBottomBar }: Pick<Props, 'hasBottomBar'>) {
-  const { sheet, progress, toast } = useOverlays();
+  const { sheet, progress, toast, areTapsBlocked } = useOverlays();
   return (
     <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.layer]}>
       <View style={[styles.fill, styles.layer]}>
         {sheet && <SheetView key={sheet.id} sheet={sheet} />}
         {progress && <ProgressView progress={progress} />}
         {toast && <ToastView toast={toast} hasBottomBar={hasBottomBar} />}
+        {areTapsBlocked && <View collapsable={false} style={styles.tapBlocker} />}
       </View>
     </KeyboardAvoidingView>
   );
@@ -45,5 +46,6 @@ export function OverlayHost({ hasBottomBar, children }: Props) {
 const styles = StyleSheet.create({
   host: { flex: 1, overflow: 'hidden' },
   fill: { flex: 1 },
+  tapBlocker: { position: 'absolute', inset: 0 },
   layer: { pointerEvents: 'box-none' },
 });

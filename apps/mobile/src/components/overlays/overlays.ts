@@ -30,11 +30,26 @@ export const useOverlays = create<{
   sheet: Sheet | null;
   progress: Progress | null;
   toast: Toast | null;
+  areTapsBlocked: boolean;
 }>(() => ({
   sheet: null,
   progress: null,
   toast: null,
+  areTapsBlocked: false,
 }));
+
+const DOUBLE_TAP_INTERVAL_MS = 300;
+let tapBlockTimer: ReturnType<typeof setTimeout> | undefined;
+
+/** Discards the second tap of a double tap. Call it when a tap changes what is under the finger. */
+export function blockDoubleTap(): void {
+  clearTimeout(tapBlockTimer);
+  useOverlays.setState({ areTapsBlocked: true });
+  tapBlockTimer = setTimeout(
+    () => useOverlays.setState({ areTapsBlocked: false }),
+    DOUBLE_TAP_INTERVAL_MS,
+  );
+}
 
 let sheetsShown = 0;
 
@@ -44,6 +59,7 @@ export function showSheet<Result>(
   render: (close: (result?: Result) => void) => ReactNode,
 ): Promise<Result | undefined> {
   useOverlays.getState().sheet?.dismiss();
+  blockDoubleTap();
   const id = ++sheetsShown;
   return new Promise((resolve) => {
     function close(result?: Result) {

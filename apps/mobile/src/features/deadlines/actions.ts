@@ -1,7 +1,7 @@
 import type { Item } from '@betimes/shared/schemas/item';
 import { attempt } from '../../components/overlays/attempt';
 import { confirm } from '../../components/overlays/dialogs';
-import { showToast } from '../../components/overlays/overlays';
+import { blockDoubleTap, showToast } from '../../components/overlays/overlays';
 import type { Services } from '../../store/services';
 import { deleteItem, type Revision } from './changes';
 import { endingOf } from './describe';
@@ -20,6 +20,7 @@ function resultOf({ live }: Services, item: Item): string {
 /** Makes a change to an item, then says what came of it in a toast that can undo it. */
 export const perform = (services: Services, change: () => Promise<Revision>) =>
   attempt("Couldn't change this deadline", async () => {
+    blockDoubleTap();
     const { item, undo } = await change();
     if (item.status === 'done') services.device.haptics.success();
     showToast({
