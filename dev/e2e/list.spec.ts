@@ -122,3 +122,16 @@ test.describe('on the night before daylight saving time starts', () => {
     await expect(named(page, /^Third, Trial, in 36 days,/)).toBeVisible();
   });
 });
+
+test('the search box stays in view when a search starts in a scrolled list', async ({
+  page,
+  phone,
+}) => {
+  await phone.seed(Array.from({ length: 30 }, () => ITEMS[0]));
+  // iOS has no scroll anchoring, which in Chromium would keep the box in place.
+  await page.addStyleTag({ content: '* { overflow-anchor: none }' });
+  await named(page, 'Search').evaluate((input) => input.scrollIntoView({ block: 'start' }));
+  await named(page, 'Search').fill('boots');
+  await expect(named(page, /^Next deadline/)).toHaveCount(0);
+  await expect(named(page, 'Search')).toBeInViewport({ ratio: 1 });
+});

@@ -45,7 +45,12 @@ export function DeadlineList({ title, onShown }: Props) {
   useScrollToTop(listRef);
   // A category can be chosen on another tab, while this list is scrolled far down.
   const category = page?.filter.category;
-  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [category]);
+  // A search hides the card above the search box, which would move the box off screen.
+  const isSearching = Boolean(page?.filter.search.trim());
+  useEffect(
+    () => listRef.current?.scrollToOffset({ offset: 0, animated: false }),
+    [category, isSearching],
+  );
 
   const isLoaded = page !== undefined;
   useEffect(() => {
@@ -54,7 +59,7 @@ export function DeadlineList({ title, onShown }: Props) {
   if (!page) return null;
 
   const { filter, today, counts, next, getRow } = page;
-  const mode = filter.search.trim() ? 'searching' : 'browsing';
+  const mode = isSearching ? 'searching' : 'browsing';
   const showsFinished = isOpenWhen[mode];
   const toggleFinished = () => setIsOpenWhen({ ...isOpenWhen, [mode]: !showsFinished });
   const { slotCount, slotAt } = layOutList(counts, showsFinished, heightOfRow);
