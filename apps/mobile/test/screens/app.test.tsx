@@ -60,3 +60,12 @@ test("an alert's button works from a cold start", async () => {
   await findByLabel('Make active');
   expect(screen.getByText('You saved $17.99')).toBeOnTheScreen();
 });
+
+test('an overdue renewal is shown as due, with a past charge', async () => {
+  const { phone, services } = await runningApp();
+  await save(services, { type: 'renewal', renewalPeriod: 'monthly', deadlineDate: '2027-05-30' });
+  await renderApp(phone);
+  await pressControl(/^Film club, /);
+  expect(await findByLabel('Past charge, May 30')).toBeOnTheScreen();
+  expect(screen.getByText('Renewal · Due 2 days ago')).toBeOnTheScreen();
+});

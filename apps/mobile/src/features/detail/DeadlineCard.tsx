@@ -25,6 +25,12 @@ function timeUsed(item: Item, today: IsoDate): number | null {
     : daysBetween(from, today) / daysBetween(from, item.deadlineDate);
 }
 
+function describeTimeLeft({ type }: Item, dayCount: number): string {
+  if (dayCount >= 0) return `Ends ${daysAway(dayCount)}`;
+  // An overdue renewal has not ended: it keeps charging.
+  return `${type === 'renewal' ? 'Due' : 'Ended'} ${daysAway(dayCount)}`;
+}
+
 export function DeadlineCard({ item }: { item: Item }) {
   const today = useToday();
   const format = useFormat();
@@ -43,10 +49,7 @@ export function DeadlineCard({ item }: { item: Item }) {
       <View style={styles.overline}>
         <Icon name={look.icon} size={15} ink={tone} />
         <Text variant="overline" ink={tone} style={styles.fill}>
-          {dotted(
-            TYPE_NAMES[item.type],
-            isActive ? `${days < 0 ? 'Ended' : 'Ends'} ${daysAway(days)}` : endingOf(item),
-          )}
+          {dotted(TYPE_NAMES[item.type], isActive ? describeTimeLeft(item, days) : endingOf(item))}
         </Text>
       </View>
       <Text

@@ -1,3 +1,4 @@
+import type { IsoDate } from '@betimes/shared/calendar';
 import { endsInCharge } from '@betimes/shared/item/kinds';
 import { chargeDate } from '@betimes/shared/item/renewal';
 import { hostOf } from '@betimes/shared/link';
@@ -36,6 +37,11 @@ function NextReminderRow({ item, snooze }: Omit<Props, 'categoryName'>) {
   return <Row icon="notifications-outline" label="Next reminder" value={describeNextReminder()} />;
 }
 
+function getChargeLabel(item: Item, today: IsoDate): string {
+  if (item.type === 'trial') return 'First charge';
+  return chargeDate(item) < today ? 'Past charge' : 'Next charge';
+}
+
 export function Facts({ item, snooze, categoryName }: Props) {
   const today = useLive((state) => state.moment.today);
   const format = useFormat();
@@ -51,7 +57,7 @@ export function Facts({ item, snooze, categoryName }: Props) {
       {isActive && endsInCharge(item.type) ? (
         <Row
           icon="card-outline"
-          label={item.type === 'trial' ? 'First charge' : 'Next charge'}
+          label={getChargeLabel(item, today)}
           value={amount ? `${amount} on ${charge}` : charge}
         />
       ) : (
