@@ -11,6 +11,7 @@ import { BackupPreview, changeLines } from '../../src/features/transfer/BackupPr
 import { BundlePreview } from '../../src/features/transfer/BundlePreview';
 import type { ArchiveSummary } from '../../src/features/transfer/receiveArchive';
 import { useArchive } from '../../src/features/transfer/useArchive';
+import { NO_FILTER, setListFilter } from '../../src/store/listFilter';
 import type { ScreenProps } from '../../src/store/routes';
 
 const WORDS = {
@@ -61,6 +62,7 @@ export function ImportArchiveScreen({ route, navigation }: ScreenProps<'ImportAr
   useEffect(() => {
     if (stage.name !== 'saved' || !isFocused) return;
     const { summary } = stage;
+    setListFilter(NO_FILTER);
     if (summary.kind === 'bundle') {
       navigation.replace('Detail', { itemId: summary.item.id });
       showToast({ message: 'Bundle imported' });

@@ -7,16 +7,18 @@ import {
   withAppleBilling,
   withDeadline,
   withLength,
+  withNotice,
   withPeriod,
   withStart,
   withType,
 } from '../../src/features/editor/draft';
 import { readEditorStart } from '../../src/features/editor/firstDraft';
 import { createItem } from '../../src/features/editor/saveItem';
-import { fieldsWith, runningApp } from '../support/runningApp';
+import { fieldsWith, runningApp, save } from '../support/runningApp';
 import { GERMANY, US } from '../support/testPhone';
 
 const TODAY = '2027-06-01';
+const EGYPT = { locale: 'ar-EG', currency: 'EGP', decimalSeparator: '٫', uses24HourClock: false };
 const sevenDays = (draft) => withLength(draft, { count: 7, unit: 'days' }, TODAY);
 const byApple = (draft) => withAppleBilling(draft, true);
 
@@ -26,12 +28,14 @@ async function openEditor(region = US) {
   return { services, draft: { ...draft, title: 'Film club' } };
 }
 
-describe.each([GERMANY, US])('in $locale', (region) => {
+describe.each([EGYPT, GERMANY, US])('in $locale', (region) => {
   test.each([
     ['19,99', 19.99],
     ['19.99', 19.99],
     ['1299,5', 1299.5],
     ['1.15', 1.15],
+    ['١٩٫٩٩', 19.99],
+    ['۱۲۰', 120],
     ['0', 0],
     ['', null],
   ])(
@@ -120,6 +124,43 @@ test('changing the kind leaves no hidden billing behind', async () => {
     link: '',
     planPeriod: null,
     renewalPeriod: 'none',
+  });
+});
+
+test.each([
+  ['a notice period', (draft) => withNotice(draft, 3)],
+  ['App Store billing', byApple],
+])('changing the type and changing it back restores %s', async (_, applyBilling) => {
+  const trial = applyBilling(sevenDays((await openEditor()).draft));
+  const warranty = withType(withType(trial, 'return'), 'warranty');
+  expect(withType(warranty, 'trial')).toEqual(trial);
+});
+
+test('turning the App Store switch off restores the previous link and notice period', async () => {
+  const { draft } = await openEditor();
+  const original = { ...withNotice(sevenDays(draft), 3), link: 'film.example/cancel' };
+  expect(withAppleBilling(byApple(original), false)).toEqual(original);
+});
+
+describe('a duplicate of a renewal billed on the 31st', () => {
+  async function openDuplicate() {
+    const { services } = await runningApp();
+    const { id } = await save(services, {
+      type: 'renewal',
+      renewalPeriod: 'monthly',
+      deadlineDate: '2027-06-30',
+      billingDay: 31,
+    });
+    return (await readEditorStart(services, { task: 'duplicate', itemId: id })).draft;
+  }
+
+  test('keeps the billing day', async () => {
+    expect(checkDraft(await openDuplicate(), US).fields?.billingDay).toBe(31);
+  });
+
+  test('resets the billing day when its date changes', async () => {
+    const draft = withDeadline(await openDuplicate(), '2027-06-15');
+    expect(checkDraft(draft, US).fields?.billingDay).toBeNull();
   });
 });
 

@@ -22,6 +22,12 @@ export const repeats = (item: Pick<Billing, 'renewalPeriod'>): boolean =>
 export const chargeDate = (item: Pick<Billing, 'deadlineDate' | 'noticeDays'>): IsoDate =>
   addDays(item.deadlineDate, item.noticeDays);
 
+/** An edit keeps the stored billing day unless it changes the charge date. */
+export const getBillingDayAfterEdit = (
+  stored: Billing,
+  edited: Pick<Billing, 'deadlineDate' | 'noticeDays'>,
+): number | null => (chargeDate(edited) === chargeDate(stored) ? stored.billingDay : null);
+
 function lengthOf({ renewalPeriod }: Billing): Length {
   const length = periodLength(renewalPeriod);
   if (!length) throw new Error('Only a repeating item has other periods.');

@@ -1,10 +1,14 @@
 import type { Length, Unit } from '@betimes/shared/calendar';
+import { normalizeDigits } from '@betimes/shared/digits';
 import { capitalised } from '@betimes/shared/words';
 import { useState } from 'react';
 import { Chip, ChipGroup } from '../Chip';
 import { ask, Prompt, prompt, type Checked } from './dialogs';
 
-const wholeNumber = (label: string, least: number, most: number) => ({
+/** Keeps a length within the calendar, which ends with the year 2999. */
+const MAX_YEAR_COUNT = 100;
+
+const createNumberPromptProps = (label: string, min: number, max: number) => ({
   input: {
     label,
     placeholder: label,
@@ -13,10 +17,11 @@ const wholeNumber = (label: string, least: number, most: number) => ({
   } as const,
   submitLabel: 'Done',
   check(text: string): Checked<number> {
-    const value = /^\s*\d+\s*$/.test(text) ? Number(text) : NaN;
-    return value >= least && value <= most
+    const digits = normalizeDigits(text).trim();
+    const value = /^\d+$/.test(digits) ? Number(digits) : NaN;
+    return value >= min && value <= max
       ? { value }
-      : { error: `Enter a whole number from ${least} to ${most}.` };
+      : { error: `Enter a whole number from ${min} to ${max}.` };
   },
 });
 
@@ -26,7 +31,7 @@ export const askWholeNumber = (
   least: number,
   most: number,
   initial = '',
-) => prompt(title, { ...wholeNumber(label, least, most), initial });
+) => prompt(title, { ...createNumberPromptProps(label, least, most), initial });
 
 interface LengthQuestion {
   units: Unit[];
@@ -41,9 +46,10 @@ function LengthPrompt({
   onDone,
 }: LengthQuestion & { onDone(length: Length): void }) {
   const [unit, setUnit] = useState(initial.unit);
+  const maxCount = unit === 'years' ? MAX_YEAR_COUNT : most;
   return (
     <Prompt
-      {...wholeNumber('How many', 1, most)}
+      {...createNumberPromptProps('How many', 1, maxCount)}
       initial={String(initial.count ?? '')}
       onDone={(count) => onDone({ count, unit })}
     >

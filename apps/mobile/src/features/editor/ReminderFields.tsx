@@ -10,16 +10,17 @@ import { pickWhen } from '../../components/overlays/dialogs';
 import { Section } from '../../components/Section';
 import { useFormat, useLive } from '../../store/services';
 import { ReminderDayChips } from '../reminders/ReminderDayChips';
-import { renewalPeriodOf, type Draft } from './draft';
+import { getBillingDay, renewalPeriodOf, type Draft } from './draft';
 import type { Form } from './form';
 
 /** The dates on which the draft will alert, or a warning that it won't. */
-function forecast(
+function describeReminders(
   draft: Draft,
   moment: Moment,
   format: Format,
 ): { text: string; isWarning: boolean } {
   const { deadlineDate, reminderOffsets } = draft;
+  if (!draft.isActive) return { text: 'No reminders until you make it active', isWarning: true };
   if (reminderOffsets.length === 0) return { text: 'No reminders', isWarning: true };
   if (!deadlineDate) return { text: 'Alert time', isWarning: false };
 
@@ -27,7 +28,7 @@ function forecast(
     ...draft,
     deadlineDate,
     renewalPeriod: renewalPeriodOf(draft),
-    billingDay: null,
+    billingDay: getBillingDay(draft),
   };
   const dates = getOccurrences(timing, moment).map(({ date }) => format.date(date, moment.today));
   if (dates.length > 0) return { text: listed(dates), isWarning: false };
@@ -41,7 +42,7 @@ function forecast(
 
 export function ReminderFields({ form: { draft, set } }: { form: Form }) {
   const format = useFormat();
-  const { text, isWarning } = forecast(
+  const { text, isWarning } = describeReminders(
     draft,
     useLive((state) => state.moment),
     format,

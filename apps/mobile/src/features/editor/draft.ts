@@ -1,6 +1,7 @@
 import { addDays, addLength, isIsoDate, type IsoDate, type Length } from '@betimes/shared/calendar';
 import type { Region } from '@betimes/shared/format';
 import { endsInCharge, type ItemType } from '@betimes/shared/item/kinds';
+import { getBillingDayAfterEdit, type Billing } from '@betimes/shared/item/renewal';
 import { APP_STORE_SUBSCRIPTIONS } from '@betimes/shared/link';
 import { periodLength, type Period } from '@betimes/shared/period';
 import type { ItemFields } from '@betimes/shared/schemas/item';
@@ -32,6 +33,14 @@ export interface Draft extends Unchanged {
   length: Length | null;
   /** A start date that the owner didn't choose gives way to an earlier deadline. */
   startIsDefault: boolean;
+  /** False for a done or archived item, which gets no reminders. */
+  isActive: boolean;
+  /** The stored item that is being edited or duplicated. */
+  sourceBilling: Billing | null;
+  /** What the App Store switch replaced. Turning the switch off restores it. */
+  beforeAppleBilling: Pick<ItemFields, 'noticeDays' | 'link'> | null;
+  /** What a change to a type without a charge removed. Changing the type back restores it. */
+  suspendedBilling: { noticeDays: number; isAppleBilling: boolean } | null;
 }
 
 export type DraftField = keyof Draft;
@@ -51,6 +60,11 @@ export const chargeOf = ({ deadlineDate, noticeDays }: Draft): IsoDate | null =>
 
 export const renewalPeriodOf = ({ type, period }: Draft): Period =>
   (type === 'renewal' && period) || 'none';
+
+export const getBillingDay = ({ sourceBilling, deadlineDate, noticeDays }: Draft): number | null =>
+  sourceBilling && deadlineDate
+    ? getBillingDayAfterEdit(sourceBilling, { deadlineDate, noticeDays })
+    : null;
 
 /** A length sets the charge date; the deadline comes the notice period before it. */
 export function withLength(draft: Draft, length: Length, today: IsoDate): Draft {
@@ -88,18 +102,41 @@ export const isBilledByApple = ({ link, noticeDays }: Draft): boolean =>
   link === APP_STORE_SUBSCRIPTIONS && noticeDays > 0;
 
 /** Apple takes the payment up to a day before the period ends. */
-export const withAppleBilling = (draft: Draft, isOn: boolean): Draft =>
-  isOn
-    ? { ...withNotice(draft, Math.max(draft.noticeDays, 1)), link: APP_STORE_SUBSCRIPTIONS }
-    : { ...withNotice(draft, 0), link: '' };
+export function withAppleBilling(draft: Draft, isOn: boolean): Draft {
+  if (isOn) {
+    const { noticeDays, link } = draft;
+    return {
+      ...withNotice(draft, Math.max(noticeDays, 1)),
+      link: APP_STORE_SUBSCRIPTIONS,
+      beforeAppleBilling: { noticeDays, link },
+    };
+  }
+  const { noticeDays, link } = draft.beforeAppleBilling ?? { noticeDays: 0, link: '' };
+  return { ...withNotice(draft, noticeDays), link, beforeAppleBilling: null };
+}
 
-export function withType(draft: Draft, type: ItemType): Draft {
-  if (endsInCharge(type)) return { ...draft, type };
+function suspendBilling(draft: Draft): Draft {
+  if (draft.noticeDays === 0) return draft;
+  const isAppleBilling = isBilledByApple(draft);
   return {
-    ...(isBilledByApple(draft) ? withAppleBilling(draft, false) : withNotice(draft, 0)),
-    type,
+    ...withNotice(isAppleBilling ? withAppleBilling(draft, false) : draft, 0),
+    suspendedBilling: { noticeDays: draft.noticeDays, isAppleBilling },
   };
 }
+
+function restoreBilling(draft: Draft): Draft {
+  if (!draft.suspendedBilling) return draft;
+  const { noticeDays, isAppleBilling } = draft.suspendedBilling;
+  return {
+    ...withNotice(isAppleBilling ? withAppleBilling(draft, true) : draft, noticeDays),
+    suspendedBilling: null,
+  };
+}
+
+export const withType = (draft: Draft, type: ItemType): Draft => ({
+  ...(endsInCharge(type) ? restoreBilling(draft) : suspendBilling(draft)),
+  type,
+});
 
 /** A renewal that has no date yet is due one period after its start. */
 export function withPeriod(draft: Draft, period: Period | null, today: IsoDate): Draft {

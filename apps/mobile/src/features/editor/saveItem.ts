@@ -1,3 +1,4 @@
+import { getBillingDayAfterEdit } from '@betimes/shared/item/renewal';
 import { LIMITS } from '@betimes/shared/limits';
 import { Refusal } from '@betimes/shared/refusal';
 import type { Item, ItemFields } from '@betimes/shared/schemas/item';
@@ -11,7 +12,6 @@ import { reviseItem } from '../deadlines/changes';
 import { commitWithFiles, type IncomingFile } from '../storage/commitWithFiles';
 import { absolutePath } from '../storage/paths';
 import { withScratchFolder } from '../storage/scratch';
-import { chargeDate } from '@betimes/shared/item/renewal';
 
 /** Proof that a new item starts with. */
 export interface FirstProof {
@@ -97,7 +97,7 @@ export async function editItem(
     categoryId,
     status: stored.status,
     outcome: stored.outcome,
-    billingDay: chargeDate(fields) === chargeDate(stored) ? stored.billingDay : null,
+    billingDay: getBillingDayAfterEdit(stored, fields),
   }));
   return item;
 }

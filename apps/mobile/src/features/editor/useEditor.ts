@@ -2,21 +2,23 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { attempt } from '../../components/overlays/attempt';
 import { confirm } from '../../components/overlays/dialogs';
+import { NO_FILTER, setListFilter } from '../../store/listFilter';
 import { useRouter, type EditorTask } from '../../store/routes';
 import { useLive, useServices } from '../../store/services';
 import type { checkDraft, DraftErrors } from './checkDraft';
 import type { Draft } from './draft';
 import { createItem, editItem, type FirstProof } from './saveItem';
+import { useDraft } from './useDraft';
 
 // The checks need zod, which takes 100 ms to load without a JIT. It loads while the owner types.
 const loadChecks = () => import('./checkDraft');
 
 /** Holds the draft, saves it, and guards it against being left unsaved. */
-export function useEditor(job: EditorTask, first: Draft) {
+export function useEditor(job: EditorTask, initialDraft: Draft) {
   const services = useServices();
   const router = useRouter();
   const region = useLive((state) => state.region);
-  const [draft, update] = useState(first);
+  const { draft, setDraft, hasChanges } = useDraft(job, initialDraft);
   // Set by the first Save. From then on errors come and go as the owner types.
   const [check, setCheck] = useState<typeof checkDraft>();
   const [savedId, setSavedId] = useState<string>();
@@ -24,24 +26,23 @@ export function useEditor(job: EditorTask, first: Draft) {
 
   useEffect(() => void loadChecks(), []);
 
-  usePreventRemove(
-    !savedId && JSON.stringify(draft) !== JSON.stringify(first),
-    async ({ data }) => {
-      const discard = await confirm({
-        title: 'Discard your changes?',
-        body: "What you entered hasn't been saved.",
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep editing',
-      });
-      if (discard) router.dispatch(data.action);
-    },
-  );
+  usePreventRemove(!savedId && hasChanges, async ({ data }) => {
+    const discard = await confirm({
+      title: 'Discard your changes?',
+      body: "What you entered hasn't been saved.",
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep editing',
+    });
+    if (discard) router.dispatch(data.action);
+  });
 
   // Leaving waits for the render in which the guard above is down.
   useEffect(() => {
     if (!savedId) return;
-    if (job.task === 'edit') router.goBack();
-    else router.replace('Detail', { itemId: savedId });
+    if (job.task === 'edit') return router.goBack();
+    // An active filter could hide the new item from the list.
+    setListFilter(NO_FILTER);
+    router.replace('Detail', { itemId: savedId });
   }, [savedId, job.task, router]);
 
   /** Resolves the errors that kept the draft from being saved. */
@@ -61,5 +62,5 @@ export function useEditor(job: EditorTask, first: Draft) {
     return errors;
   }
 
-  return { draft, update, errors: check?.(draft, region).errors ?? {}, save };
+  return { draft, update: setDraft, errors: check?.(draft, region).errors ?? {}, save };
 }

@@ -1,0 +1,79 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { findByLabel, findByText, pressControl, renderApp } from '../support/renderApp';
+import { runningApp, save } from '../support/runningApp';
+
+const RENEWAL = { type: 'renewal', renewalPeriod: 'monthly', deadlineDate: '2027-06-10' } as const;
+
+async function pressControls(...labels: (string | RegExp)[]) {
+  for (const label of labels) await pressControl(label);
+}
+
+const enterText = async (label: string, text: string) =>
+  fireEvent.changeText(await findByLabel(label), text);
+
+async function renderAppWithItem(fields = {}) {
+  const { phone, services } = await runningApp();
+  await save(services, fields);
+  await renderApp(phone);
+  return phone;
+}
+
+test('Save keeps both the typed text and a renewal made from an alert during the edit', async () => {
+  const { notifications } = await renderAppWithItem(RENEWAL);
+  await pressControls(/^Film club, /, 'Edit');
+  await enterText('Merchant', 'Reelhouse');
+
+  notifications.setClock('2027-06-07T08:00Z');
+  await act(() => notifications.press(notifications.delivered[0], 'renewed'));
+  await findByLabel('Next charge, Jul 10');
+  await pressControls('Back', 'Save');
+
+  await findByLabel('Merchant, Reelhouse');
+  expect(screen.getByLabelText('Next charge, Jul 10')).toBeOnTheScreen();
+});
+
+test('opening the editor hides the Undo of an earlier action', async () => {
+  await renderAppWithItem(RENEWAL);
+  await pressControls(/^Film club, /, 'Renewed');
+  await findByLabel('Undo');
+  await pressControl('Edit');
+  await findByLabel('Save');
+  expect(screen.queryByLabelText('Undo')).toBeNull();
+});
+
+test('the editor of a finished item shows no reminder dates', async () => {
+  await renderAppWithItem({ status: 'done' });
+  await pressControls(/^Done\/Archived/, /^Film club, /, 'Edit');
+  expect(await findByText('No reminders until you make it active')).toBeOnTheScreen();
+});
+
+test('the duplicate of a finished item shows its reminder dates', async () => {
+  await renderAppWithItem({ status: 'done' });
+  await pressControls(/^Done\/Archived/, /^Film club, /, 'More', 'Duplicate');
+  expect(await findByText('Jun 7, Jun 9 and Jun 10')).toBeOnTheScreen();
+});
+
+test('the list shows a new item that the previous search would have hidden', async () => {
+  await renderAppWithItem();
+  await enterText('Search', 'film');
+  await pressControl('Add deadline');
+  await enterText('Title', 'Meal kit');
+  await pressControls('7 days', 'Save', 'Back');
+  expect(await findByLabel(/^Meal kit, Trial, /)).toBeOnTheScreen();
+});
+
+test('a length can be typed in Arabic-Indic digits', async () => {
+  await renderAppWithItem();
+  await pressControls('Add deadline', 'Other length');
+  await enterText('How many', '١٠');
+  await pressControl('Done');
+  expect(await findByLabel('Deadline date, Fri, Jun 11')).toBeOnTheScreen();
+});
+
+test('a length of more than 100 years is rejected', async () => {
+  await renderAppWithItem();
+  await pressControls('Add deadline', 'Other length');
+  await enterText('How many', '2029');
+  await pressControls('Years', 'Done');
+  expect(await findByLabel('Enter a whole number from 1 to 100.')).toBeOnTheScreen();
+});
