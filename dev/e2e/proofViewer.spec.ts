@@ -51,29 +51,41 @@ test('a double tap zooms in on its spot, and another zooms out', async ({ page, 
   await expect.poll(width).toBe(SCREEN_WIDTH);
 });
 
+async function performPinch(page, startRadius: number, endRadius: number) {
+  const session = await page.context().newCDPSession(page);
+  for (let step = 0; step <= 10; step++) {
+    const radius = startRadius + ((endRadius - startRadius) * step) / 10;
+    await session.send('Input.dispatchTouchEvent', {
+      type: step === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: [-radius, radius].map((offset, id) => ({ id, x: 195, y: 400 + offset })),
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
 test.describe('with two fingers', () => {
   test.use({ hasTouch: true, deviceScaleFactor: 3 });
 
   test('a pinch zooms in, and out until the whole image shows', async ({ page, phone }) => {
     const box = await openLongReceipt(phone);
     expect((await box()).width).toBeCloseTo(SCREEN_WIDTH, 0);
-    const touch = await page.context().newCDPSession(page);
-    async function pinch(from: number, to: number) {
-      for (let step = 0; step <= 10; step++) {
-        const reach = from + ((to - from) * step) / 10;
-        await touch.send('Input.dispatchTouchEvent', {
-          type: step === 0 ? 'touchStart' : 'touchMove',
-          touchPoints: [-reach, reach].map((away, id) => ({ id, x: 195, y: 400 + away })),
-        });
-      }
-      await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-    }
-
-    await pinch(50, 250);
+    await performPinch(page, 50, 250);
     expect((await box()).width).toBeGreaterThan(SCREEN_WIDTH * 2);
-    for (let pinches = 0; pinches < 3; pinches++) await pinch(250, 30);
+    for (let pinches = 0; pinches < 3; pinches++) await performPinch(page, 250, 30);
     await expect(page.getByRole('img', { name: 'long.png' })).toBeInViewport({ ratio: 0.99 });
     expect((await box()).height).toBeGreaterThan(600);
+  });
+
+  test('two quick pinches do not count as a double tap', async ({ page, phone }) => {
+    await page.clock.install();
+    const getBox = await openLongReceipt(phone);
+    await getBox();
+    // With timers paused, the double tap's timeout cannot expire on a slow machine.
+    await page.clock.pauseAt(Date.now() + 60_000);
+    await performPinch(page, 110, 30);
+    await performPinch(page, 110, 30);
+    await page.clock.runFor(1000);
+    expect((await getBox()).width).toBeLessThan(SCREEN_WIDTH / 2);
   });
 });
 

@@ -3,6 +3,7 @@ import { useRef } from 'react';
 import { Animated, PixelRatio, StyleSheet, useAnimatedValue, View } from 'react-native';
 import {
   GestureDetector,
+  useCompetingGestures,
   usePanGesture,
   usePinchGesture,
   useSimultaneousGestures,
@@ -40,7 +41,7 @@ export function ZoomableImage({ uri, label, image, frame }: Props) {
     set(translateY, next.y);
   }
 
-  const gestures = useSimultaneousGestures(
+  const pinchAndPan = useSimultaneousGestures(
     usePinchGesture({
       onUpdate: ({ scaleChange, focalX, focalY }) =>
         place(zoomed(pose.current, scaleChange, focalX, focalY)),
@@ -50,12 +51,14 @@ export function ZoomableImage({ uri, label, image, frame }: Props) {
       onDeactivate: ({ velocityX, velocityY }) =>
         place(moved(pose.current, velocityX * GLIDE_SECONDS, velocityY * GLIDE_SECONDS), move),
     }),
-    useTapGesture({
-      numberOfTaps: 2,
-      maxDistance: TAP_SLOP,
-      onActivate: ({ x, y }) => place(doubleTapped(pose.current, x, y), move),
-    }),
   );
+  const doubleTap = useTapGesture({
+    numberOfTaps: 2,
+    maxDistance: TAP_SLOP,
+    onActivate: ({ x, y }) => place(doubleTapped(pose.current, x, y), move),
+  });
+  // A tap accepts any number of fingers, so two quick pinches would also count as a double tap.
+  const gestures = useCompetingGestures(pinchAndPan, doubleTap);
 
   return (
     <GestureDetector gesture={gestures}>
