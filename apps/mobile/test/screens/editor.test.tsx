@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { dropSheet } from '../../src/components/overlays/overlays';
 import { findByLabel, findByText, pressControl, renderApp } from '../support/renderApp';
 import { runningApp, save } from '../support/runningApp';
 
@@ -17,6 +18,9 @@ async function renderAppWithItem(fields = {}) {
   await renderApp(phone);
   return phone;
 }
+
+// The overlay store is global, so a sheet left open would cover the next test's screen.
+beforeEach(dropSheet);
 
 test('Save keeps both the typed text and a renewal made from an alert during the edit', async () => {
   const { notifications } = await renderAppWithItem(RENEWAL);
@@ -44,7 +48,15 @@ test('opening the editor hides the Undo of an earlier action', async () => {
 test('the editor of a finished item shows no reminder dates', async () => {
   await renderAppWithItem({ status: 'done' });
   await pressControls(/^Done\/Archived/, /^Film club, /, 'Edit');
-  expect(await findByText('No reminders until you make it active')).toBeOnTheScreen();
+  expect(await findByText('No reminders: it has ended')).toBeOnTheScreen();
+});
+
+test('the editor shows no reminder dates while permission is denied', async () => {
+  const { phone } = await runningApp();
+  phone.notifications.permission = 'denied';
+  await renderApp(phone);
+  await pressControls('Add deadline', '7 days');
+  expect(await findByText('Notifications are off')).toBeOnTheScreen();
 });
 
 test('the duplicate of a finished item shows its reminder dates', async () => {
@@ -76,4 +88,13 @@ test('a length of more than 100 years is rejected', async () => {
   await enterText('How many', '2029');
   await pressControls('Years', 'Done');
   expect(await findByLabel('Enter a whole number from 1 to 100.')).toBeOnTheScreen();
+});
+
+test('the notice period of an undone paste does not return with its type', async () => {
+  const phone = await renderAppWithItem();
+  phone.clipboard = 'Your free trial ends on June 15, 2027. Cancel at least 24 hours before.';
+  await pressControls('Add deadline', 'Paste');
+  await findByLabel('Notice period, 1 day');
+  await pressControls('Warranty', 'Undo', 'Trial');
+  expect(screen.getByLabelText('Notice period, None')).toBeOnTheScreen();
 });

@@ -20,7 +20,7 @@ function describeReminders(
   format: Format,
 ): { text: string; isWarning: boolean } {
   const { deadlineDate, reminderOffsets } = draft;
-  if (!draft.isActive) return { text: 'No reminders until you make it active', isWarning: true };
+  if (!draft.isActive) return { text: 'No reminders: it has ended', isWarning: true };
   if (reminderOffsets.length === 0) return { text: 'No reminders', isWarning: true };
   if (!deadlineDate) return { text: 'Alert time', isWarning: false };
 
@@ -42,11 +42,11 @@ function describeReminders(
 
 export function ReminderFields({ form: { draft, set } }: { form: Form }) {
   const format = useFormat();
-  const { text, isWarning } = describeReminders(
-    draft,
-    useLive((state) => state.moment),
-    format,
-  );
+  const moment = useLive((state) => state.moment);
+  const isPermissionDenied = useLive((state) => state.permission === 'denied');
+  const { text, isWarning } = isPermissionDenied
+    ? { text: 'Notifications are off', isWarning: true }
+    : describeReminders(draft, moment, format);
   const time = format.time(draft.alertTime);
 
   async function pickTime() {

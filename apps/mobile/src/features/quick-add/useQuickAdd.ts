@@ -24,6 +24,8 @@ function withoutFill(draft: Draft, { before, after }: Fill): Draft {
     ([field, value]) => after[field as DraftField] !== value,
   );
   const restored: Draft = { ...draft, ...Object.fromEntries(changed) };
+  // A change of type since the fill may have suspended its notice period, which must not return.
+  if (after.noticeDays !== before.noticeDays) restored.suspendedBilling = before.suspendedBilling;
   return withType(restored, restored.type);
 }
 
