@@ -55,10 +55,10 @@ export function createFormat({ locale, uses24HourClock, decimalSeparator }: Regi
     /** "Fri, Jan 8", with the year in place of the weekday if it isn't this one. */
     day: (date: IsoDate, today: IsoDate) =>
       yearOf(date) === yearOf(today) ? withWeekday(date) : withYear(date),
-    /** "January 2027". */
-    month: utcFormat({ year: 'numeric', month: 'long' }),
+    /** "January 2027". Totals are by Gregorian month, so the region's calendar must not name it. */
+    month: utcFormat({ calendar: 'gregory', year: 'numeric', month: 'long' }),
     /** "J". */
-    monthInitial: utcFormat({ month: 'narrow' }),
+    monthInitial: utcFormat({ calendar: 'gregory', month: 'narrow' }),
     time: (time: ClockTime) => clock(`2020-01-01T${time}:00Z`),
     money: (amount: number, currency: string) =>
       (Number.isInteger(amount) ? usualDigits : twoDigits)(currency).format(amount),

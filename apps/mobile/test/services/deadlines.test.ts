@@ -91,3 +91,10 @@ test('an item made active again no longer counts as saved', async () => {
   expect((await settle(services, id)).item.outcome).toBe('returned');
   expect((await reactivate(services, id)).item).toMatchObject({ status: 'active', outcome: null });
 });
+
+test("changing a settled item's type updates its outcome", async () => {
+  const { services } = await runningApp();
+  const trial = await save(services);
+  await settle(services, trial.id);
+  expect((await edit(services, trial, { type: 'return' })).outcome).toBe('returned');
+});

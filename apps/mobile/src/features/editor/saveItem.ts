@@ -1,3 +1,4 @@
+import { OUTCOME_OF } from '@betimes/shared/item/kinds';
 import { getBillingDayAfterEdit } from '@betimes/shared/item/renewal';
 import { LIMITS } from '@betimes/shared/limits';
 import { Refusal } from '@betimes/shared/refusal';
@@ -96,7 +97,7 @@ export async function editItem(
     ...fields,
     categoryId,
     status: stored.status,
-    outcome: stored.outcome,
+    outcome: stored.outcome && OUTCOME_OF[fields.type],
     billingDay: getBillingDayAfterEdit(stored, fields),
   }));
   return item;
