@@ -37,6 +37,7 @@ test.each([
     'title category period deadline',
     'renewal',
   ],
+  ['Club,Dues,Renews on', 'Chess,54,2030-05-01', 'title amount deadline', 'renewal'],
   ['Name,Category,Date', 'Cap,Return,2030-05-01', 'title type deadline', 'return'],
   [
     'Domain,Registrar,Expires,Auto Renew',

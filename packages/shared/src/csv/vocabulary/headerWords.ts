@@ -31,7 +31,7 @@ export const NOTES = words(
   'note notes comment comments remark remarks memo description desc details info',
 );
 
-export const PRICE = words('price cost amount amt fee fees');
+export const PRICE = words('price cost amount amt fee fees dues');
 export const MONEY = words(PRICE, 'total value rate premium spend spent');
 
 export const START =
