@@ -3,7 +3,7 @@ import { categoryFieldsSchema } from '../schemas/category';
 import { clockTime, instant, isoDate } from '../schemas/fields';
 import type { Item } from '../schemas/item';
 import { preferencesSchema } from '../schemas/settings';
-import { FILES_FOLDER, ITEMS_PER_PAGE, pagePath, unreadable } from './format';
+import { FILES_FOLDER, ITEMS_PER_PAGE, pagePath, createArchiveRefusal } from './format';
 import type { Entry, Listing } from './listing';
 import {
   checked,
@@ -62,13 +62,13 @@ export function readBackup(text: string, listing: Listing, defaults: FieldDefaul
   const pages: Entry[] = [];
   while (pages.length * ITEMS_PER_PAGE < header.itemCount) {
     const page = listing.find(pagePath(pages.length));
-    if (!page) throw unreadable('backup');
+    if (!page) throw createArchiveRefusal('backup');
     pages.push(page);
   }
 
   const seen = new Set<string | Entry>();
   function assertFirstUse(key: string | Entry): void {
-    if (seen.has(key)) throw unreadable('backup');
+    if (seen.has(key)) throw createArchiveRefusal('backup');
     seen.add(key);
   }
 
@@ -89,7 +89,7 @@ export function readBackup(text: string, listing: Listing, defaults: FieldDefaul
   function readPage(pageText: string, index: number): BackedUpItem[] {
     const records = checked('backup', pageSchema, parseJson('backup', pageText));
     const expected = Math.min(header.itemCount - index * ITEMS_PER_PAGE, ITEMS_PER_PAGE);
-    if (records.length !== expected) throw unreadable('backup');
+    if (records.length !== expected) throw createArchiveRefusal('backup');
     return records.map(readItem);
   }
 

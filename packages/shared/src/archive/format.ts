@@ -22,7 +22,7 @@ export const ITEMS_PER_PAGE = 250;
 export const PAGES_FOLDER = 'items';
 export const pagePath = (index: number): string => `${PAGES_FOLDER}/${index + 1}.json`;
 
-export const unreadable = (
+export const createArchiveRefusal = (
   kind: ArchiveKind,
   reason = 'The file is damaged or incomplete, so try another copy.',
 ) => new Refusal(`This ${kind} can't be read`, reason);

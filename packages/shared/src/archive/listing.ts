@@ -1,6 +1,6 @@
 import { LIMITS, MEGABYTE } from '../limits';
 import { foldCase } from '../text';
-import { MANIFESTS, unreadable, type ArchiveKind } from './format';
+import { MANIFESTS, createArchiveRefusal, type ArchiveKind } from './format';
 
 /** A zip's own claims about one of its entries. */
 export interface Entry {
@@ -23,7 +23,7 @@ export const partsOf = (path: string): string[] =>
 
 export function assertInside(kind: ArchiveKind, path: string): void {
   if (/^([a-z]:)?[/\\]|\0/i.test(path) || partsOf(path).includes('..'))
-    throw unreadable(kind, 'It points to files outside itself.');
+    throw createArchiveRefusal(kind, 'It points to files outside itself.');
 }
 
 /** Finder puts all in a folder when it zips, so the manifests are those nearest the top. */
@@ -42,7 +42,8 @@ export const totalSize = (sized: { size: number }[]): number =>
   sized.reduce((sum, { size }) => sum + size, 0);
 
 function assertBundleLimits(entries: Entry[], manifest: Entry): void {
-  const pastLimit = (limit: string) => unreadable('bundle', `A bundle holds at most ${limit}.`);
+  const pastLimit = (limit: string) =>
+    createArchiveRefusal('bundle', `A bundle holds at most ${limit}.`);
   if (entries.length > LIMITS.bundleEntries)
     throw pastLimit(`${LIMITS.bundleEntries} files and folders`);
   if (totalSize(entries) > LIMITS.bundleBytes)
@@ -54,7 +55,7 @@ function assertBundleLimits(entries: Entry[], manifest: Entry): void {
 /** Attachments can't exceed the limit, and a full page of items takes a fraction of it. */
 function assertBackupLimits(entries: Entry[]): void {
   if (entries.some(({ size }) => size > LIMITS.fileBytes))
-    throw unreadable('backup', `A file in it is over ${LIMITS.fileBytes / MEGABYTE} MB.`);
+    throw createArchiveRefusal('backup', `A file in it is over ${LIMITS.fileBytes / MEGABYTE} MB.`);
 }
 
 /** Packing adds little to any file, so an entry that grew by more is hiding its real size. */
@@ -69,10 +70,10 @@ const toPathKey = (segments: string[]) => segments.join('/').normalize('NFC');
 export function checkListing(entries: Entry[], likelyKind: ArchiveKind): Listing {
   const files = entries.filter(({ isDirectory }) => !isDirectory);
   const [first, second] = topManifests(files);
-  if (!first) throw unreadable(likelyKind, "This zip isn't a Betimes bundle or backup.");
+  if (!first) throw createArchiveRefusal(likelyKind, "This zip isn't a Betimes bundle or backup.");
   const { kind, manifest, root } = first;
   if (second)
-    throw unreadable(
+    throw createArchiveRefusal(
       kind,
       'This zip holds more than one bundle or backup. Open them one at a time.',
     );
@@ -80,13 +81,13 @@ export function checkListing(entries: Entry[], likelyKind: ArchiveKind): Listing
   else assertBackupLimits(entries);
   for (const { path } of entries) assertInside(kind, path);
   if (files.some(({ isEncrypted }) => isEncrypted))
-    throw unreadable(kind, "It's locked with a password.");
-  if (files.some(understatesSize)) throw unreadable(kind);
+    throw createArchiveRefusal(kind, "It's locked with a password.");
+  if (files.some(understatesSize)) throw createArchiveRefusal(kind);
 
   const filesByKey = new Map(files.map((file) => [toPathKey(partsOf(file.path)), file]));
   // On extraction, one would overwrite the other.
   if (filesByKey.size < files.length)
-    throw unreadable(kind, 'Two of its files have the same name.');
+    throw createArchiveRefusal(kind, 'Two of its files have the same name.');
   const filesByFoldedKey = new Map(Array.from(filesByKey, ([key, file]) => [foldCase(key), file]));
 
   return {

@@ -3,7 +3,7 @@ import { extensionOf, safeFileName } from '../fileNames';
 import { LIMITS, MEGABYTE } from '../limits';
 import { categoryFieldsSchema } from '../schemas/category';
 import type { Item } from '../schemas/item';
-import { FILES_FOLDER, unreadable } from './format';
+import { FILES_FOLDER, createArchiveRefusal } from './format';
 import { assertInside, partsOf, type Entry, type Listing } from './listing';
 import {
   checked,
@@ -51,7 +51,7 @@ function placesFor({ localPath, fileName }: z.output<typeof fileSchema>): string
 
 function findFiles(records: unknown[], listing: Listing, now: string): ArchivedFile[] {
   if (records.length > LIMITS.filesPerItem)
-    throw unreadable('bundle', `A deadline holds at most ${LIMITS.filesPerItem} files.`);
+    throw createArchiveRefusal('bundle', `A deadline holds at most ${LIMITS.filesPerItem} files.`);
   const claimed = new Set<Entry>([listing.manifest]);
 
   return records.map((record) => {
@@ -61,7 +61,10 @@ function findFiles(records: unknown[], listing: Listing, now: string): ArchivedF
       .find((found) => found && !claimed.has(found));
     if (!entry) throw lacksFile('bundle', file.fileName);
     if (entry.size > LIMITS.fileBytes)
-      throw unreadable('bundle', `“${file.fileName}” is over ${LIMITS.fileBytes / MEGABYTE} MB.`);
+      throw createArchiveRefusal(
+        'bundle',
+        `“${file.fileName}” is over ${LIMITS.fileBytes / MEGABYTE} MB.`,
+      );
     claimed.add(entry);
     const { localPath, addedAt, ...labels } = file;
     return { ...labels, addedAt: addedAt ?? now, sizeBytes: entry.size, entry };

@@ -6,7 +6,7 @@ import { attachmentFieldsSchema, type AttachmentFields } from '../schemas/attach
 import { instant } from '../schemas/fields';
 import { itemFieldsSchema, type ItemFields } from '../schemas/item';
 import { shorten } from '../text';
-import { FORMAT_VERSIONS, unreadable, type ArchiveKind } from './format';
+import { FORMAT_VERSIONS, createArchiveRefusal, type ArchiveKind } from './format';
 import type { Entry } from './listing';
 
 /** An attachment, and the entry that holds its bytes. */
@@ -36,14 +36,14 @@ export function checked<Output>(kind: ArchiveKind, schema: z.ZodType<Output>, va
   const result = schema.safeParse(value, { error: () => ' ' });
   if (result.success) return result.data;
   const rule = result.error.issues[0]?.message ?? '';
-  throw unreadable(kind, `Some of its details are missing or wrong. ${rule}`.trim());
+  throw createArchiveRefusal(kind, `Some of its details are missing or wrong. ${rule}`.trim());
 }
 
 export function parseJson(kind: ArchiveKind, text: string): unknown {
   try {
     return JSON.parse(text.replace(/^\uFEFF/, ''));
   } catch {
-    throw unreadable(kind);
+    throw createArchiveRefusal(kind);
   }
 }
 
@@ -52,7 +52,10 @@ const versioned = z.looseObject({ formatVersion: z.int().min(1).default(1) });
 export function parseManifest(kind: ArchiveKind, text: string): object {
   const manifest = checked(kind, versioned, parseJson(kind, text));
   if (manifest.formatVersion > FORMAT_VERSIONS[kind])
-    throw unreadable(kind, 'It comes from a newer version of Betimes. Update the app to open it.');
+    throw createArchiveRefusal(
+      kind,
+      'It comes from a newer version of Betimes. Update the app to open it.',
+    );
   return manifest;
 }
 
@@ -63,4 +66,4 @@ export function fieldsOf(kind: ArchiveKind, record: object, defaults: FieldDefau
 }
 
 export const lacksFile = (kind: ArchiveKind, name: string) =>
-  unreadable(kind, `The file “${name}” is missing from it.`);
+  createArchiveRefusal(kind, `The file “${name}” is missing from it.`);

@@ -3,7 +3,8 @@ import { normalizeDigits } from '@betimes/shared/digits';
 import { capitalised } from '@betimes/shared/words';
 import { useState } from 'react';
 import { Chip, ChipGroup } from '../Chip';
-import { ask, Prompt, prompt, type Checked } from './dialogs';
+import { ask } from './dialogs';
+import { Prompt, promptForText, type PromptResult } from './Prompt';
 
 /** Keeps a length within the calendar, which ends with the year 2999. */
 const MAX_YEAR_COUNT = 100;
@@ -16,7 +17,7 @@ const createNumberPromptProps = (label: string, min: number, max: number) => ({
     selectTextOnFocus: true,
   } as const,
   submitLabel: 'Done',
-  check(text: string): Checked<number> {
+  check(text: string): PromptResult<number> {
     const digits = normalizeDigits(text).trim();
     const value = /^\d+$/.test(digits) ? Number(digits) : NaN;
     return value >= min && value <= max
@@ -31,7 +32,7 @@ export const askWholeNumber = (
   least: number,
   most: number,
   initial = '',
-) => prompt(title, { ...createNumberPromptProps(label, least, most), initial });
+) => promptForText(title, { ...createNumberPromptProps(label, least, most), initial });
 
 interface LengthQuestion {
   units: Unit[];

@@ -3,7 +3,7 @@ import { space } from '@betimes/theme';
 import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Input, usePillStyles } from '../../components/Input';
-import { pickWhen } from '../../components/overlays/dialogs';
+import { pickDateOrTime } from '../../components/overlays/pickDateOrTime';
 import { Footnote, Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { Control } from '../../components/Control';
@@ -26,7 +26,7 @@ export function DateAndPrice({ form }: { form: Form }) {
   const charge = chargeOf(draft);
 
   async function pickDeadline() {
-    const picked = await pickWhen('date', 'Deadline date', draft.deadlineDate ?? today);
+    const picked = await pickDateOrTime('date', 'Deadline date', draft.deadlineDate ?? today);
     if (picked) update((latest) => withDeadline(latest, picked));
   }
   async function pickCurrency() {

@@ -1,4 +1,4 @@
-import { pickWhen } from '../../components/overlays/dialogs';
+import { pickDateOrTime } from '../../components/overlays/pickDateOrTime';
 import { InputRow, Row, RowGroup } from '../../components/Rows';
 import { readCategories } from '../../db/categories';
 import { useFormat, useToday } from '../../store/services';
@@ -22,7 +22,7 @@ export function DetailRows({ form }: { form: Form }) {
     if (categoryId !== undefined) set({ categoryId });
   }
   async function pickStart() {
-    const picked = await pickWhen('date', look.start, start ?? today, start !== null);
+    const picked = await pickDateOrTime('date', look.start, start ?? today, start !== null);
     if (picked !== undefined) update((latest) => withStart(latest, picked));
   }
 

@@ -6,7 +6,7 @@ import {
 } from '@betimes/shared/reminders/occurrences';
 import { listed } from '@betimes/shared/words';
 import { Notice } from '../../components/Cards';
-import { pickWhen } from '../../components/overlays/dialogs';
+import { pickDateOrTime } from '../../components/overlays/pickDateOrTime';
 import { Section } from '../../components/Section';
 import { useFormat, useLive } from '../../store/services';
 import { ReminderDayChips } from '../reminders/ReminderDayChips';
@@ -50,7 +50,7 @@ export function ReminderFields({ form: { draft, set } }: { form: Form }) {
   const time = format.time(draft.alertTime);
 
   async function pickTime() {
-    const alertTime = await pickWhen('time', 'Alert time', draft.alertTime);
+    const alertTime = await pickDateOrTime('time', 'Alert time', draft.alertTime);
     if (alertTime) set({ alertTime });
   }
 

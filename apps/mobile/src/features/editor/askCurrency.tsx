@@ -1,6 +1,7 @@
 import { currencyOf } from '@betimes/shared/currencies';
 import { Chip, ChipGroup } from '../../components/Chip';
-import { ask, Prompt } from '../../components/overlays/dialogs';
+import { ask } from '../../components/overlays/dialogs';
+import { Prompt } from '../../components/overlays/Prompt';
 
 const COMMON = ['USD', 'EUR', 'GBP', 'CAD', 'AUD', 'JPY'];
 const MOST_OFFERED = 6;

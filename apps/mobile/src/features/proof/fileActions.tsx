@@ -2,7 +2,8 @@ import { Button } from '../../components/Button';
 import type { Action } from '../../components/Control';
 import type { IconName } from '../../components/Icon';
 import { attempt } from '../../components/overlays/attempt';
-import { ask, confirm, prompt, SheetText, toPromptResult } from '../../components/overlays/dialogs';
+import { ask, confirm, SheetText } from '../../components/overlays/dialogs';
+import { promptForText, toPromptResult } from '../../components/overlays/Prompt';
 import { showToast } from '../../components/overlays/overlays';
 import { isFault } from '../../device/errors';
 import type { Services } from '../../store/services';
@@ -14,7 +15,7 @@ const share = (services: Services, { id }: ProofFile) =>
   attempt("Couldn't share this file", () => shareAttachment(services, id));
 
 const promptForFileName = (services: Services, { id, fileName }: ProofFile) =>
-  prompt('Rename file', {
+  promptForText('Rename file', {
     input: { label: 'File name', selectTextOnFocus: true, returnKeyType: 'done' },
     initial: fileName,
     submitLabel: 'Save',

@@ -2,7 +2,8 @@ import type { Permission, Preferences } from '@betimes/shared/schemas/settings';
 import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { attempt } from '../../components/overlays/attempt';
-import { ask, pickWhen, SheetText } from '../../components/overlays/dialogs';
+import { ask, SheetText } from '../../components/overlays/dialogs';
+import { pickDateOrTime } from '../../components/overlays/pickDateOrTime';
 import { showToast } from '../../components/overlays/overlays';
 import { Row, RowGroup } from '../../components/Rows';
 import { Footnote, Section } from '../../components/Section';
@@ -58,7 +59,7 @@ export function ReminderSettings({ preferences }: { preferences: Preferences }) 
     ));
   }
   async function pickTime() {
-    const defaultAlertTime = await pickWhen(
+    const defaultAlertTime = await pickDateOrTime(
       'time',
       'Default alert time',
       preferences.defaultAlertTime,

@@ -29,7 +29,7 @@ export async function prepareImport(services: Services, archive: OpenArchive, re
   const { manifestText, listing, defaults } = archive;
   const bundle = readBundle(manifestText, listing, defaults, timestamp(services));
   const entries = bundle.files.map(({ entry }) => entry);
-  await archive.unpack(entries, report);
+  await archive.unpackEntries(entries, report);
 
   const item = { ...bundle.item, id: newId(), categoryId: null };
   const incoming: IncomingFile[] = [];

@@ -1,7 +1,7 @@
 import {
   BACKUP_NAME,
   MANIFESTS,
-  unreadable,
+  createArchiveRefusal,
   type ArchiveKind,
 } from '@betimes/shared/archive/format';
 import { checkListing, totalSize, type Entry, type Listing } from '@betimes/shared/archive/listing';
@@ -44,11 +44,11 @@ async function throwUnpackRefusal(services: Services, kind: ArchiveKind, error: 
   if (NO_SPACE_ERROR.test(message) || (WRITE_ERROR.test(message) && isSpaceLow)) throw outOfSpace();
   // The library ignores the result of fclose, so a full disk can also truncate a file silently.
   await requireSpace(services, 0);
-  throw unreadable(kind);
+  throw createArchiveRefusal(kind);
 }
 
 /**
- * Validates the listing of the zip at `archivePath` and reads its manifest. `unpack` extracts other
+ * Validates the listing of the zip at `archivePath` and reads its manifest. `unpackEntries` extracts other
  * entries into `outputDirectory`, which must be empty at first.
  */
 export async function openArchive(
@@ -60,7 +60,7 @@ export async function openArchive(
   const { files, zip } = device;
   const likelyKind = archivePath.includes(`/${BACKUP_NAME}`) ? 'backup' : 'bundle';
   const allEntries = await zip.list(archivePath).catch(() => {
-    throw unreadable(likelyKind);
+    throw createArchiveRefusal(likelyKind);
   });
   const listing = checkListing(allEntries, likelyKind);
   const { kind, manifest } = listing;
@@ -75,7 +75,7 @@ export async function openArchive(
       throw new Error(`Expected a file of ${entry.size} bytes, found ${JSON.stringify(info)}.`);
   }
 
-  async function unpack(entries: Entry[], onProgress?: OnProgress): Promise<void> {
+  async function unpackEntries(entries: Entry[], onProgress?: OnProgress): Promise<void> {
     if (entries.length === 0) return;
     const { entryNames, declaredBytes } = selectEntries(allEntries, listing, entries);
     await requireSpace(services, declaredBytes);
@@ -94,19 +94,19 @@ export async function openArchive(
     }
   }
 
-  /** Reads an entry that `unpack` has extracted. */
+  /** Reads an entry that `unpackEntries` has extracted. */
   const readText = (entry: Entry): Promise<string> =>
     files.readText(getOutputPath(entry)).catch((error: unknown) => {
-      throw isFault(error, 'not-utf8') ? unreadable(kind) : error;
+      throw isFault(error, 'not-utf8') ? createArchiveRefusal(kind) : error;
     });
 
-  await unpack([manifest]);
+  await unpackEntries([manifest]);
   return {
     listing,
     manifestText: await readText(manifest),
     /** Values for the fields that the archive's items omit. */
     defaults: defaultFields(await readSettings(db), device.region().currency),
-    unpack,
+    unpackEntries,
     getOutputPath,
     readText,
   };

@@ -73,7 +73,7 @@ const restore = (services: Services, backup: Backup, report: OnProgress) =>
     await requireSpace(services, totalSize(entries) + rowBytes);
 
     const unpacked = (0.85 * totalSize(entries)) / (totalSize(entries) + rowBytes || 1);
-    await archive.unpack(entries, stretch(report, 0, unpacked));
+    await archive.unpackEntries(entries, stretch(report, 0, unpacked));
     const items = await mapInSlices(
       merge.items,
       ({ item, category, snooze }) => [
@@ -99,7 +99,7 @@ const restore = (services: Services, backup: Backup, report: OnProgress) =>
 export async function prepareRestore(services: Services, archive: OpenArchive, report: OnProgress) {
   const reader = readBackup(archive.manifestText, archive.listing, archive.defaults);
   const { header } = reader;
-  await archive.unpack(reader.pages, stretch(report, 0, 0.2));
+  await archive.unpackEntries(reader.pages, stretch(report, 0, 0.2));
 
   const pages: BackedUpItem[][] = [];
   for (const entry of reader.pages) {
