@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import * as swipeRowModule from '../../src/components/SwipeRow';
 import { addItems } from '../../src/features/deadlines/addItems';
 import * as layoutModule from '../../src/features/list/layout';
@@ -38,11 +39,33 @@ test('editing an item re-renders only its row', async () => {
   expect(renderedLabels).toEqual([expect.stringMatching(/^Film society, /)]);
 });
 
-test('a search keystroke renders the list once', async () => {
+test('a search keystroke does not render the list before its result arrives', async () => {
   await renderList(5);
   await fireEvent.changeText(await findByLabel('Search'), 'f');
   await findByLabel('Upcoming, 1 deadline');
-  expect(listRenderSpy).toHaveBeenCalledTimes(1);
+  const [firstRenderCounts] = listRenderSpy.mock.calls[0];
+  expect(firstRenderCounts.upcoming).toBe(1);
+});
+
+describe('in a window that fits 3 rows', () => {
+  const initialWindow = Dimensions.get('window');
+  beforeAll(() => Dimensions.set({ window: { ...initialWindow, height: 400 } }));
+  afterAll(() => Dimensions.set({ window: initialWindow }));
+
+  test('a search mounts the visible rows before the others', async () => {
+    await renderList(6);
+    await fireEvent.changeText(await findByLabel('Search'), 'no such item');
+    await findByLabel('Clear filters');
+    rowRenderSpy.mockClear();
+    listRenderSpy.mockClear();
+
+    await fireEvent.changeText(await findByLabel('Search'), 'gym');
+    await findByLabel('Upcoming, 5 deadlines');
+    const secondRenderOrder = listRenderSpy.mock.invocationCallOrder[1];
+    const rowRenderOrders = rowRenderSpy.mock.invocationCallOrder;
+    expect(rowRenderOrders.filter((order) => order < secondRenderOrder)).toHaveLength(3);
+    expect(screen.getAllByLabelText(/^Gym, /)).toHaveLength(5);
+  });
 });
 
 test.each([20, 500])('a list of %i items initially mounts 8 rows', async (itemCount) => {

@@ -1,7 +1,7 @@
-import { space } from '@betimes/theme';
+import { size, space } from '@betimes/theme';
 import { useScrollToTop } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View, VirtualizedList } from 'react-native';
+import { useCallback, useDeferredValue, useEffect, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View, VirtualizedList } from 'react-native';
 import { useTabBarClearance } from '../../components/Screen';
 import type { Database } from '../../device/database';
 import { useListFilter } from '../../store/listFilter';
@@ -16,13 +16,16 @@ import { NextDeadlineCard } from './NextDeadlineCard';
 import { readListPage } from './readListPage';
 import { SectionHeader } from './SectionHeader';
 
+/** A lower bound on the height of the title, the search box and the filter chips. */
+const MIN_HEADER_HEIGHT = 3 * size.touch;
+
 interface Props {
   title: ReactNode;
   /** Called once the first rows, or the empty state, are on screen. */
   onShown(): void;
 }
 
-/** Does not render on a change to the filter, so a search keystroke renders the list only once. */
+/** Does not render on a change to the filter, only when the filter's result arrives. */
 function useListPage() {
   const today = useToday();
   const readWindow = useCallback(
@@ -52,6 +55,10 @@ export function DeadlineList({ title, onShown }: Props) {
     [category, isSearching],
   );
 
+  // A new filter replaces most rows. Those below the screen mount in a second, interruptible render.
+  const isFilterNew = useDeferredValue(page?.filter) !== page?.filter;
+  const maxVisibleOffset = useWindowDimensions().height - MIN_HEADER_HEIGHT;
+
   const isLoaded = page !== undefined;
   useEffect(() => {
     if (isLoaded) onShown();
@@ -65,13 +72,13 @@ export function DeadlineList({ title, onShown }: Props) {
   const { slotCount, slotAt } = layOutList(counts, showsFinished, heightOfRow);
   const isFiltered = Boolean(filter.search || filter.type || filter.category);
 
-  function renderSlot({ item: { section, position, length } }: { item: Slot }) {
+  function renderSlot({ item: { section, position, offset, length } }: { item: Slot }) {
     if (position === null) {
       const toggle =
         section === 'finished' ? { isOpen: showsFinished, onPress: toggleFinished } : null;
       return <SectionHeader section={section} count={counts[section]} toggle={toggle} />;
     }
-    const row = getRow(position);
+    const row = isFilterNew && offset > maxVisibleOffset ? undefined : getRow(position);
     return row ? <DeadlineRow {...row} today={today} /> : <View style={{ height: length }} />;
   }
 
@@ -104,7 +111,7 @@ export function DeadlineList({ title, onShown }: Props) {
           onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}
         >
           {title}
-          {next && mode === 'browsing' && <NextDeadlineCard item={next} />}
+          {next && <NextDeadlineCard item={next} />}
           {(slotCount > 0 || isFiltered) && <Filters />}
           {slotCount === 0 && <EmptyList isFiltered={isFiltered} />}
         </View>

@@ -13,7 +13,8 @@ export async function readListPage(
   const [counts, rows, next] = await Promise.all([
     readListCounts(db, filter, today),
     readListRows(db, filter, startIndex, WINDOW_ROW_COUNT),
-    readNextDeadline(db, today),
+    // A search hides the next deadline.
+    filter.search.trim() ? null : readNextDeadline(db, today),
   ]);
   return { filter, today, counts, next, getRow: (index: number) => rows[index - startIndex] };
 }
