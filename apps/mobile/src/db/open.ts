@@ -43,6 +43,9 @@ export async function openDatabase(
   try {
     // Overwrites deleted text with zeros, including text that a migration deletes.
     await db.query('PRAGMA secure_delete = ON');
+    // Applies to a new file only. With the default 4 KiB, each long note in the search index takes
+    // an overflow page, and a scan or an integrity check makes four times as many reads.
+    await db.query('PRAGMA page_size = 16384');
     await migrateSchema(db, hasStoredFiles);
     await Promise.all([
       db.query('PRAGMA foreign_keys = ON'),

@@ -13,7 +13,7 @@ import { seedSampleData } from '../support/seedSampleData';
 import type { TestPhone } from '../support/testPhone';
 
 // See "The Database Header" in https://www.sqlite.org/fileformat.html.
-const PAGE_SIZE = 4096;
+const PAGE_SIZE = 16_384;
 const SCHEMA_FORMAT_OFFSET = 44;
 const USER_VERSION_OFFSET = 60;
 
