@@ -6,7 +6,7 @@ import { useTabBarClearance } from '../../components/Screen';
 import type { Database } from '../../device/database';
 import { useListFilter } from '../../store/listFilter';
 import { useToday } from '../../store/services';
-import { useWindowedQuery } from '../../store/useWindowedQuery';
+import { useWindowedQuery, type RowWindow } from '../../store/useWindowedQuery';
 import { useTheme } from '../../theme/theme';
 import { DeadlineRow } from './DeadlineRow';
 import { EmptyList } from './EmptyList';
@@ -29,8 +29,8 @@ interface Props {
 function useListPage() {
   const today = useToday();
   const readWindow = useCallback(
-    (db: Database, startIndex: number) =>
-      readListPage(db, useListFilter.getState(), today, startIndex),
+    (db: Database, rowWindow: RowWindow) =>
+      readListPage(db, useListFilter.getState(), today, rowWindow),
     [today],
   );
   return useWindowedQuery(readWindow, useListFilter);

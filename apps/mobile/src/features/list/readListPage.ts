@@ -1,18 +1,18 @@
 import type { IsoDate } from '@betimes/shared/calendar';
 import { readListCounts, readListRows, readNextDeadline, type ListFilter } from '../../db/list';
 import type { Database } from '../../device/database';
-import { WINDOW_ROW_COUNT } from '../../store/useWindowedQuery';
+import type { RowWindow } from '../../store/useWindowedQuery';
 
-/** Reads the section counts, the next deadline and the window of rows that starts at `startIndex`. */
+/** Reads the section counts, the next deadline and `rowCount` rows from `startIndex`. */
 export async function readListPage(
   db: Database,
   filter: ListFilter,
   today: IsoDate,
-  startIndex: number,
+  { startIndex, rowCount }: RowWindow,
 ) {
   const [counts, rows, next] = await Promise.all([
     readListCounts(db, filter, today),
-    readListRows(db, filter, startIndex, WINDOW_ROW_COUNT),
+    readListRows(db, filter, startIndex, rowCount),
     // A search hides the next deadline.
     filter.search.trim() ? null : readNextDeadline(db, today),
   ]);

@@ -7,7 +7,7 @@ import { useTabBarClearance } from '../../components/Screen';
 import { Paragraph } from '../../components/Section';
 import type { Database } from '../../device/database';
 import { useFormat, useToday } from '../../store/services';
-import { useWindowedQuery } from '../../store/useWindowedQuery';
+import { useWindowedQuery, type RowWindow } from '../../store/useWindowedQuery';
 import { makeStyles, useTheme } from '../../theme/theme';
 import { amountRowHeight, ShareRow } from './AmountRow';
 import { LeadFigure } from './FigureCards';
@@ -29,7 +29,7 @@ export function ShareList({ selection }: { selection: ItemSelection }) {
   const today = useToday();
   const { page, setFirstVisibleIndex } = useWindowedQuery(
     useCallback(
-      (db: Database, startIndex: number) => readSharePage(db, selection, today, startIndex),
+      (db: Database, rowWindow: RowWindow) => readSharePage(db, selection, today, rowWindow),
       [selection, today],
     ),
   );
