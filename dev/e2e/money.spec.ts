@@ -1,3 +1,4 @@
+import AxeBuilder from '@axe-core/playwright';
 import { expect, test } from './support/test';
 
 const renewal = (title, amount, fields = {}) =>
@@ -126,3 +127,21 @@ test('a long list draws only the rows near the screen, down to its last', async 
   }).toPass();
   expect(await button(page, 'Plan').count()).toBeLessThan(60);
 });
+
+for (const colorScheme of ['light', 'dark'] as const) {
+  test(`Money and its lists pass the accessibility checks in ${colorScheme}`, async ({
+    page,
+    phone,
+  }) => {
+    const violations = async () =>
+      (await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze()).violations;
+    await page.emulateMedia({ colorScheme });
+    await phone.seed([...ITEMS, renewal('Locker', null), renewal('Paper', 9, { currency: 'EUR' })]);
+    await button(page, 'Money').click();
+    await expect(button(page, 'Charges by month')).toBeVisible();
+    expect(await violations()).toEqual([]);
+    await button(page, 'At stake').click();
+    await expect(button(page, 'Film club')).toBeVisible();
+    expect(await violations()).toEqual([]);
+  });
+}

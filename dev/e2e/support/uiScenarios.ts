@@ -137,7 +137,7 @@ const SCENARIOS: Record<string, (context: ScenarioContext) => Promise<void>> = {
       await page.waitForTimeout(1000);
       await captureState(name, 'Share file');
       if (name === 'locked.pdf') await captureSheet('rename', 'Rename');
-      else await tap(page, /^(Done|Close|Back)$/);
+      else await tap(page, 'Close');
     }
   },
 
