@@ -1,16 +1,16 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { dropSheet } from '../../src/components/overlays/overlays';
-import { findByLabel, findByText, pressControl, renderApp } from '../support/renderApp';
+import {
+  enterText,
+  findByLabel,
+  findByText,
+  pressControl,
+  pressControls,
+  renderApp,
+} from '../support/renderApp';
 import { runningApp, save } from '../support/runningApp';
 
 const RENEWAL = { type: 'renewal', renewalPeriod: 'monthly', deadlineDate: '2027-06-10' } as const;
-
-async function pressControls(...labels: (string | RegExp)[]) {
-  for (const label of labels) await pressControl(label);
-}
-
-const enterText = async (label: string, text: string) =>
-  fireEvent.changeText(await findByLabel(label), text);
 
 async function renderAppWithItem(fields = {}) {
   const { phone, services } = await runningApp();

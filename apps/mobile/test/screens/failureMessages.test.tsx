@@ -1,12 +1,14 @@
-import { fireEvent, userEvent } from '@testing-library/react-native';
+import { userEvent } from '@testing-library/react-native';
 import { useOverlays } from '../../src/components/overlays/overlays';
 import { exportBundle } from '../support/archives';
 import { interceptDeviceCalls } from '../support/interceptDeviceCalls';
 import {
+  enterText,
   findByLabel,
   findByText,
   performAccessibilityAction,
   pressControl,
+  pressControls,
   renderApp,
 } from '../support/renderApp';
 import { runningApp } from '../support/runningApp';
@@ -30,13 +32,6 @@ beforeEach(async () => {
   useOverlays.setState(useOverlays.getInitialState());
   await renderApp({ device });
 });
-
-async function pressControls(...labels: (string | RegExp)[]) {
-  for (const label of labels) await pressControl(label);
-}
-
-const enterText = async (label: string, text: string) =>
-  fireEvent.changeText(await findByLabel(label), text);
 
 function setPickedFile(name: string, content: string | Buffer) {
   app.phone.picked = [writePickedFile(app.phone.device, name, content)];

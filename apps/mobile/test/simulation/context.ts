@@ -1,8 +1,8 @@
-import fs from 'node:fs';
 import type { Device } from '../../src/device/device';
 import { createTurns } from '../../src/device/turns';
 import type { Services } from '../../src/store/services';
 import { interceptDeviceCalls } from '../support/interceptDeviceCalls';
+import { writePickedFile } from '../support/seedSampleData';
 import { createTestPhone } from '../support/testPhone';
 import type { ModelItem } from './oracle/items';
 import { Model } from './oracle/model';
@@ -64,7 +64,5 @@ export function createContext({ now, zone, promptAnswer, seed }) {
 /** Writes a temporary file as a picker does. A real picker returns after the launch's cleanup. */
 export async function createPickedFile(context: Context, name: string, content: string) {
   await context.services.inTurn(async () => undefined);
-  const path = `${context.device.files.temporary}/${name}`;
-  fs.writeFileSync(path, content);
-  return { path, name, mimeType: null };
+  return writePickedFile(context.device, name, content);
 }

@@ -25,5 +25,12 @@ export const findByText = (text: string | RegExp) => screen.findByText(text, {},
 export const pressControl = async (label: string | RegExp) =>
   fireEvent.press(await findByLabel(label));
 
+export async function pressControls(...labels: (string | RegExp)[]) {
+  for (const label of labels) await pressControl(label);
+}
+
+export const enterText = async (label: string, text: string) =>
+  fireEvent.changeText(await findByLabel(label), text);
+
 export const performAccessibilityAction = async (label: string | RegExp, actionName: string) =>
   fireEvent(await findByLabel(label), 'accessibilityAction', { nativeEvent: { actionName } });
