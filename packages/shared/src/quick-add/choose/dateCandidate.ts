@@ -6,7 +6,7 @@ import { billedLength } from '../find/periods';
 import { isAside, isPitched } from '../find/pitch';
 import type { Candidate } from './candidate';
 import { getLabelStrength, hasOtherSubject, isCancelBy, LABEL_STRENGTH } from './dateRole';
-import { getOffTopicScope } from './relevance';
+import { getOffTopicScope, type OffTopicScope } from './relevance';
 import {
   findTopic,
   getProminence,
@@ -119,11 +119,15 @@ function sumBonuses(
   });
 }
 
-function sumPenalties(facts: Facts, date: LabelledDate, { topic }: TopicMatch) {
+function sumPenalties(
+  facts: Facts,
+  date: LabelledDate,
+  { topic }: TopicMatch,
+  offTopicScope: OffTopicScope,
+) {
   const { passage, today, hasLiveTrial } = facts;
   const { label = date, rangeStart } = date;
   const isExpiry = isLabelled(date, 'ends', 'renew') && !/due/i.test(passage.textOf(label));
-  const offTopicScope = getDateScope(facts, date);
   return weigh(PENALTIES, {
     otherSubject: hasOtherSubject(passage, date),
     offTopicSentence: offTopicScope === 'sentence',
@@ -162,6 +166,7 @@ export function buildDateCandidates(facts: Facts): Candidate[] {
     const match = labelStrength > 0 && findDateTopic(facts, date);
     if (!match) return [];
     const isOnlyRelevantDate = relevantDates.size === 1 && relevantDates.has(date.date);
+    const offTopicScope = getDateScope(facts, date);
     return {
       words: date,
       cue: date.rangeStart ?? date.label,
@@ -169,14 +174,14 @@ export function buildDateCandidates(facts: Facts): Candidate[] {
       topic: match.topic,
       score:
         sumBonuses(facts, date, match, isOnlyRelevantDate) +
-        sumPenalties(facts, date, match) +
+        sumPenalties(facts, date, match, offTopicScope) +
         getTextPenalty(facts, match.topic),
       source: match.topic === 'charge' && isCancelBy(facts, date) ? 'cancel-by' : 'date',
       start: date.rangeStart?.pastDate,
       isStated: labelStrength > LABEL_STRENGTH.nearTopic,
       isBilling: isLabelled(date, 'charge', 'renew'),
       isTopicInherited: match.isInherited && !isRecurring(facts, date),
-      isOffTopic: getDateScope(facts, date) !== 'none',
+      isOffTopic: offTopicScope !== 'none',
     };
   });
 }

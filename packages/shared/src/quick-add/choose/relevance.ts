@@ -5,7 +5,7 @@ import type { Word } from '../words/splitWords';
 import { TOPIC_CUES } from './topic';
 
 /** The largest unit around a span that is about something other than a deadline. */
-type OffTopicScope = 'none' | 'sentence' | 'paragraph';
+export type OffTopicScope = 'none' | 'sentence' | 'paragraph';
 
 const SENTENCE_MAX_STEPS = 16;
 const PARAGRAPH_MAX_STEPS = 60;

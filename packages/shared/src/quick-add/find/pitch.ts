@@ -27,7 +27,7 @@ export function isPitched(passage: Passage, span: Span): boolean {
   return isCommand || isAside(passage, span);
 }
 
-/** Whether the text isPromotional, with no sign that the owner has bought or joined anything. */
+/** Whether the text is promotional, with no sign that the owner has bought or joined anything. */
 export function isAdvert(passage: Passage): boolean {
   if (passage.all('notPurchased').some(({ first }) => first < 20))
     return passage.count('renew') === 0;
