@@ -4,10 +4,15 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
+/** Queues `message` for VoiceOver, without interrupting what it is reading. */
+export function announceMessage(message: string): void {
+  AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+}
+
 /** Has VoiceOver read a message when it appears. iOS has no live regions. */
 export function useAnnouncement(message: string | undefined): void {
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+    if (message) announceMessage(message);
   }, [message]);
 }
 

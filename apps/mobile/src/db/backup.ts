@@ -1,7 +1,7 @@
 import type { Occurrence } from '@betimes/shared/reminders/occurrences';
 import type { Attachment } from '@betimes/shared/schemas/attachment';
 import type { Item } from '@betimes/shared/schemas/item';
-import type { Database, Statement } from '../device/database';
+import type { Database } from '../device/database';
 import { fromStored, ITEM_COLUMNS, type Stored } from './items';
 import { queryOne } from './sql';
 
@@ -52,12 +52,3 @@ export async function readAttachmentsById(db: Database, ids: string[]) {
   ]);
   return new Map(rows.map((row) => [row.id, row]));
 }
-
-/** Sets a snooze, unless the item has one that ends later. */
-export const putLaterSnooze = (itemId: string, snooze: Occurrence): Statement => ({
-  sql: `INSERT INTO snoozes (itemId, deadlineDate, date, time) VALUES (?, ?, ?, ?)
-    ON CONFLICT (itemId) DO UPDATE
-    SET deadlineDate = excluded.deadlineDate, date = excluded.date, time = excluded.time
-    WHERE (excluded.date, excluded.time) > (snoozes.date, snoozes.time)`,
-  params: [itemId, snooze.deadlineDate, snooze.date, snooze.time],
-});

@@ -87,7 +87,7 @@ export const MIGRATIONS: string[][] = [
     )`,
     `INSERT INTO settings VALUES (1, '[3,1,0]', '09:00', NULL, NULL, 'unknown', NULL)`,
 
-    // A record of what the phone holds. A row outlives its item until the notification is gone.
+    // The pending notifications and the recently delivered ones. A row can outlive its item.
     `CREATE TABLE scheduled_reminders (
       id TEXT NOT NULL PRIMARY KEY,
       itemId TEXT NOT NULL,

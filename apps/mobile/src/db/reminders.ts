@@ -50,6 +50,15 @@ export const putSnooze: (snooze: Snooze) => Statement = upsertInto('snoozes', [
   'time',
 ]);
 
+/** Sets a snooze, unless the item has one that ends later. */
+export const putLaterSnooze = (itemId: string, snooze: Occurrence): Statement => ({
+  sql: `INSERT INTO snoozes (itemId, deadlineDate, date, time) VALUES (?, ?, ?, ?)
+    ON CONFLICT (itemId) DO UPDATE
+    SET deadlineDate = excluded.deadlineDate, date = excluded.date, time = excluded.time
+    WHERE (excluded.date, excluded.time) > (snoozes.date, snoozes.time)`,
+  params: [itemId, snooze.deadlineDate, snooze.date, snooze.time],
+});
+
 export const readScheduled = (db: Database): Promise<ScheduledReminder[]> =>
   db.query('SELECT * FROM scheduled_reminders ORDER BY fireAt');
 

@@ -13,3 +13,7 @@ export class DeviceError extends Error {
 
 export const isFault = (error: unknown, fault: DeviceFault): boolean =>
   error instanceof DeviceError && error.fault === fault;
+
+/** Whether `error` has one of the messages that iOS and the file libraries use for a full disk. */
+export const isFileSpaceError = (error: unknown): boolean =>
+  /(no|enough|out of) space|quota/i.test(String(error));

@@ -20,7 +20,7 @@ function Overlays({ hasBottomBar }: Pick<Props, 'hasBottomBar'>) {
         {sheet && <SheetView key={sheet.id} sheet={sheet} />}
         {progress && <ProgressView progress={progress} />}
         {toast && <ToastView toast={toast} hasBottomBar={hasBottomBar} />}
-        {areTapsBlocked && <View collapsable={false} style={styles.tapBlocker} />}
+        {areTapsBlocked && <View collapsable={false} style={StyleSheet.absoluteFill} />}
       </View>
     </KeyboardAvoidingView>
   );
@@ -46,6 +46,5 @@ export function OverlayHost({ hasBottomBar, children }: Props) {
 const styles = StyleSheet.create({
   host: { flex: 1, overflow: 'hidden' },
   fill: { flex: 1 },
-  tapBlocker: { position: 'absolute', inset: 0 },
   layer: { pointerEvents: 'box-none' },
 });

@@ -1,13 +1,14 @@
 import { Refusal } from '@betimes/shared/refusal';
+import { isFileSpaceError } from '../../device/errors';
 import { showToast } from './overlays';
 
-// SQLite, iOS and the file library each have words of their own for a full disk.
-const NO_SPACE = /disk is full|no space|enough space|out of space|quota/i;
+const SQLITE_FULL_ERROR = /disk is full/i;
 
 function showFailure(headline: string, error: unknown): void {
   if (error instanceof Refusal)
     return showToast({ message: error.message, detail: error.detail, isError: true });
-  const detail = NO_SPACE.test(String(error))
+  const isDiskFull = isFileSpaceError(error) || SQLITE_FULL_ERROR.test(String(error));
+  const detail = isDiskFull
     ? 'Your iPhone is out of space. Free some and try again.'
     : 'Try again. If it keeps failing, check that your iPhone has free space.';
   showToast({ message: headline, detail, isError: true });

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { announceMessage } from '../FieldNotes';
 import { showToast, useOverlays, type Toast } from './overlays';
 
 const SHORT_TIMEOUT_MS = 4000;
@@ -11,7 +11,7 @@ function getToastTimeout({ isError, action, detail }: Toast): number {
 
 function announceToast({ message, detail, action }: Toast): void {
   const sentences = [message, detail, action && `${action.label} is available`].filter(Boolean);
-  AccessibilityInfo.announceForAccessibilityWithOptions(sentences.join('. '), { queue: true });
+  announceMessage(sentences.join('. '));
 }
 
 /**

@@ -1,11 +1,11 @@
 import { extensionOf } from '@betimes/shared/fileNames';
 import type { Attachment } from '@betimes/shared/schemas/attachment';
-import { putAttachment, unclaimedPaths } from '../../db/attachments';
+import { putAttachment } from '../../db/attachments';
 import { newId } from '../../db/sql';
 import type { Statement } from '../../device/database';
 import type { OnProgress } from '../../device/files';
 import type { Services } from '../../store/services';
-import { absolutePath, discard, PROOF_FOLDER } from './paths';
+import { absolutePath, discard, findOrphanedPaths, PROOF_FOLDER } from './paths';
 
 export interface IncomingFile {
   /** Where the file is now. The stored one gets a new name with this one's extension. */
@@ -39,11 +39,8 @@ export async function commitWithFiles(
     await db.commit(statements.concat(rows));
   } catch (error) {
     // If the database can't be read, the rows may have been committed, so the files stay.
-    const orphanedPaths = await unclaimedPaths(db, storedPaths).catch(() => []);
-    await discard(
-      files,
-      orphanedPaths.map((localPath) => absolutePath(files, localPath)),
-    );
+    const orphanedPaths = await findOrphanedPaths(db, files, storedPaths).catch(() => []);
+    await discard(files, orphanedPaths);
     throw error;
   }
 }

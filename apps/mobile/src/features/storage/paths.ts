@@ -1,3 +1,5 @@
+import { unclaimedPaths } from '../../db/attachments';
+import type { Database } from '../../device/database';
 import type { Files } from '../../device/files';
 
 /** Proof files live in this folder of the documents folder. */
@@ -10,6 +12,16 @@ export const absolutePath = (files: Files, localPath: string): string =>
 export async function listProofPaths(files: Files): Promise<string[]> {
   const entries = await files.list(absolutePath(files, PROOF_FOLDER));
   return entries.map(({ name }) => `${PROOF_FOLDER}/${name}`);
+}
+
+/** Returns the absolute path of each of `localPaths` that no attachment row refers to. */
+export async function findOrphanedPaths(
+  db: Database,
+  files: Files,
+  localPaths: string[],
+): Promise<string[]> {
+  const orphanedPaths = await unclaimedPaths(db, localPaths);
+  return orphanedPaths.map((localPath) => absolutePath(files, localPath));
 }
 
 /** Holds one folder of working files for each launch. */

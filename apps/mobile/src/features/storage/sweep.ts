@@ -1,7 +1,6 @@
-import { unclaimedPaths } from '../../db/attachments';
 import type { Files } from '../../device/files';
 import type { Services } from '../../store/services';
-import { absolutePath, discard, listProofPaths, workRoot } from './paths';
+import { discard, findOrphanedPaths, listProofPaths, workRoot } from './paths';
 
 const pathsIn = async (files: Files, folder: string) =>
   (await files.list(folder)).map(({ name }) => `${folder}/${name}`);
@@ -9,8 +8,7 @@ const pathsIn = async (files: Files, folder: string) =>
 async function findOrphanedProofFiles({ db, device: { files } }: Services): Promise<string[]> {
   // A corrupt database can omit the row of a file that is still attached.
   await db.verifyIntegrity();
-  const orphanedPaths = await unclaimedPaths(db, await listProofPaths(files));
-  return orphanedPaths.map((localPath) => absolutePath(files, localPath));
+  return findOrphanedPaths(db, files, await listProofPaths(files));
 }
 
 /** What the pickers, the scanner, iOS's Inbox and the app's own work have left lying about. */

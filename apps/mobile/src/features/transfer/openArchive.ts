@@ -8,7 +8,7 @@ import { checkListing, totalSize, type Entry, type Listing } from '@betimes/shar
 import { defaultFields } from '@betimes/shared/item/defaults';
 import { MEGABYTE } from '@betimes/shared/limits';
 import { readSettings } from '../../db/settings';
-import { isFault } from '../../device/errors';
+import { isFault, isFileSpaceError } from '../../device/errors';
 import type { OnProgress } from '../../device/files';
 import type { Services } from '../../store/services';
 import { outOfSpace, requireSpace } from './disk';
@@ -17,7 +17,6 @@ import { startSizeMonitor } from './sizeMonitor';
 /** The native library compares each entry with each name, so above this count it gets directories. */
 const MAX_ENTRY_NAMES = 20;
 
-const NO_SPACE_ERROR = /(no|enough|out of) space|quota/i;
 /** The native library's message both for a full disk and for an entry name that iOS rejects. */
 const WRITE_ERROR = /failed to write/i;
 /** Below this much free space, a `WRITE_ERROR` is attributed to the disk. */
@@ -39,17 +38,17 @@ function selectEntries(allEntries: Entry[], { kind, manifest }: Listing, request
 
 /** Throws the refusal for a failed extraction: either the disk is full or the archive is invalid. */
 async function throwUnpackRefusal(services: Services, kind: ArchiveKind, error: unknown) {
-  const message = String(error);
   const isSpaceLow = (await services.device.files.freeBytes()) < LOW_SPACE_BYTES;
-  if (NO_SPACE_ERROR.test(message) || (WRITE_ERROR.test(message) && isSpaceLow)) throw outOfSpace();
+  if (isFileSpaceError(error) || (WRITE_ERROR.test(String(error)) && isSpaceLow))
+    throw outOfSpace();
   // The library ignores the result of fclose, so a full disk can also truncate a file silently.
   await requireSpace(services, 0);
   throw createArchiveRefusal(kind);
 }
 
 /**
- * Validates the listing of the zip at `archivePath` and reads its manifest. `unpackEntries` extracts other
- * entries into `outputDirectory`, which must be empty at first.
+ * Validates the listing of the zip at `archivePath` and reads its manifest. `unpackEntries`
+ * extracts other entries into `outputDirectory`, which must be empty at first.
  */
 export async function openArchive(
   services: Services,

@@ -1,9 +1,9 @@
 import { readBackup, type BackedUpItem, type BackupHeader } from '@betimes/shared/archive/backup';
 import { totalSize } from '@betimes/shared/archive/listing';
 import { putAttachment } from '../../db/attachments';
-import { putLaterSnooze } from '../../db/backup';
 import { categoryMatcher, readCategories } from '../../db/categories';
 import { countItems, putItem } from '../../db/items';
+import { putLaterSnooze } from '../../db/reminders';
 import { putSettings } from '../../db/settings';
 import type { OnProgress } from '../../device/files';
 import type { Services } from '../../store/services';
